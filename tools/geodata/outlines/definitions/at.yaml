@@ -18,3 +18,13 @@ at-burgenland:
   basis: Border of the state of Burgenland
   accuracy_m: 2000
   areas: { dataset: regions, names: [Burgenland] }
+at-lower-austria:
+  basis: The districts of Lower Austria around Vienna, east to the border and south to Wiener Neustadt
+  accuracy_m: 3000
+  areas: { dataset: regions, names: [Lower Austria] }
+  within: 48.45 15.85, 48.47 16.20, 48.50 16.55, 48.55 17.10, 47.95 17.30, 47.70 16.45, 47.74 16.15, 47.88 16.10, 48.02 16.08, 48.15 15.98, 48.27 15.80
+at-styria:
+  basis: Graz, the south-east of Styria and the Mur and Mürz valleys
+  accuracy_m: 3000
+  areas: { dataset: regions, names: [Styria] }
+  within: 47.42 16.25, 46.55 16.25, 46.55 15.30, 46.80 15.17, 47.05 15.05, 47.14 15.20, 47.25 15.27, 47.37 15.28, 47.33 15.02, 47.22 14.88, 47.14 14.75, 47.15 14.60, 47.23 14.62, 47.29 14.85, 47.42 15.00, 47.45 15.22, 47.56 15.48, 47.63 15.68, 47.58 15.72, 47.48 15.50, 47.40 15.38, 47.24 15.42, 47.25 15.65, 47.34 15.88
