@@ -32,6 +32,9 @@ export const createZoneIndex = (zones) => {
     ),
   );
 
+  const zonesById = new Map(zones.map((zone) => [zone.id, zone]));
+  const getZone = (zoneId) => zonesById.get(zoneId);
+
   /** Returns the zones that contain `point`. */
   const findZonesAtPoint = (point) => {
     const position = toPosition(point);
@@ -107,5 +110,12 @@ export const createZoneIndex = (zones) => {
     return getUniqueZones([...contacts, ...enclosedParts]);
   };
 
-  return { findZonesAtPoint, findZonesNearPoint, findZonesAlongLine, findLineContacts, findOverlappingZones };
+  return {
+    getZone,
+    findZonesAtPoint,
+    findZonesNearPoint,
+    findZonesAlongLine,
+    findLineContacts,
+    findOverlappingZones,
+  };
 };

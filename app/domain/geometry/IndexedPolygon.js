@@ -87,7 +87,8 @@ export class IndexedPolygon {
   /** Returns a fraction of the segment that is within `radiusMeters` of the outline, or null. */
   findApproach(start, end, radiusMeters) {
     let fraction = null;
-    // Two segments that do not cross are nearest at an end of one of them.
+    // Two segments that do not cross are nearest at an end of one of them. `edgeEnd` is tested as the
+    // start of the next edge.
     const isEdgeNear = (edgeStart, edgeEnd) => {
       if (getDistanceToSegment(start, edgeStart, edgeEnd) <= radiusMeters) fraction = 0;
       else if (getDistanceToSegment(edgeStart, start, end) <= radiusMeters) {

@@ -1,0 +1,82 @@
+import { Parser } from 'htmlparser2';
+import { isValidPoint, parseDecimal } from './coordinates.js';
+import { RouteError } from './routeError.js';
+
+/** A ten-hour recording at one point a second is about 10 MB. */
+export const MAX_GPX_MEGABYTES = 20;
+export const MAX_GPX_BYTES = MAX_GPX_MEGABYTES * 1024 * 1024;
+const CHUNK_LENGTH = 128 * 1024;
+
+const getLocalName = (tagName) => tagName.slice(tagName.indexOf(':') + 1).toLowerCase();
+const parseDegrees = (text) => (text?.trim() ? parseDecimal(text) : NaN);
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+const createGpxParser = (text, content) => {
+  const openTags = [];
+
+  const addPosition = (line, attributes) => {
+    const lat = parseDegrees(attributes.lat);
+    const lng = parseDegrees(attributes.lon);
+    if (!isValidPoint({ lat, lng })) {
+      throw new RouteError('invalid_point', {
+        lineNumber: text.slice(0, parser.startIndex).split('\n').length,
+      });
+    }
+    // Receivers log 0, 0 while they have no fix.
+    if (lat !== 0 || lng !== 0) line.positions.push([lng, lat]);
+  };
+
+  const parser = new Parser(
+    {
+      onopentag(tagName, attributes) {
+        const name = getLocalName(tagName);
+        if (openTags.length === 0 && name !== 'gpx') throw new RouteError('not_gpx');
+        openTags.push(name);
+        content.hasRoot = true;
+        content.isComplete = false;
+        if (name === 'trkpt') addPosition(content.trk, attributes);
+        // Garmin stores the road between two route points as `rpt` extensions.
+        else if (name === 'rtept' || name === 'rpt') addPosition(content.rte, attributes);
+        else if (name === 'name' && openTags.length === 3) content[openTags[1]]?.names.push('');
+      },
+      ontext(data) {
+        const names = openTags.length === 3 && openTags[2] === 'name' && content[openTags[1]]?.names;
+        if (names) names[names.length - 1] += data;
+      },
+      onclosetag(tagName, isImplied) {
+        openTags.pop();
+        content.isComplete = openTags.length === 0 && !isImplied;
+      },
+    },
+    { xmlMode: true, lowerCaseAttributeNames: true },
+  );
+  return parser;
+};
+
+/**
+ * Reads a GPX file's line: all its tracks and segments in file order or, without a track, all its routes.
+ * It yields between chunks, because a large file takes seconds on a phone.
+ * @returns {Promise<{ name: string, positions: number[][], isTrack: boolean }>} Positions are `[lng, lat]`.
+ * @throws {RouteError}
+ */
+export const parseGpx = async (text) => {
+  const content = {
+    hasRoot: false,
+    isComplete: false,
+    trk: { names: [], positions: [] },
+    rte: { names: [], positions: [] },
+  };
+  const parser = createGpxParser(text, content);
+  for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
+    if (offset > 0) await yieldToEventLoop();
+    parser.write(text.slice(offset, offset + CHUNK_LENGTH));
+  }
+  parser.end();
+
+  const line = [content.trk, content.rte].find(({ positions }) => positions.length >= 2);
+  if (!content.hasRoot) throw new RouteError('not_gpx');
+  // A truncated file would silently omit the zones at the end of the route.
+  if (!content.isComplete) throw new RouteError('incomplete_file');
+  if (!line) throw new RouteError('no_route');
+  return { name: line.names[0]?.trim() ?? '', positions: line.positions, isTrack: line === content.trk };
+};

@@ -1,0 +1,63 @@
+import { canEnter, compareVerdicts } from '../verdictStatus.js';
+import { getActiveNotices, isZoneInForce } from '../zoneStatus.js';
+import { getTripZones, listHits } from './tripZones.js';
+
+const getCheckStatus = (vehicle, findings) => {
+  if (!vehicle) return 'no_vehicle';
+  return findings.length > 0 ? findings[0].verdict.status : 'no_zones';
+};
+
+/**
+ * Checks a trip for `vehicle` on the trip's date. It returns the result of `findTripZones` with a
+ * `verdict` on each hit (null without a vehicle) and without the zones that do not apply that day, plus:
+ * - `findings`: one hit per zone, worst verdict first;
+ * - `status`: the worst verdict's status, `no_vehicle`, or `no_zones`. Finding no zone is never `allowed`,
+ *   because the catalogue does not cover every place.
+ */
+export const checkTrip = ({ trip, vehicle, zoneIndex, verdictLookup }) => {
+  const { date } = trip;
+  const doesZoneApply = ({ zone }) =>
+    isZoneInForce(zone, date) ||
+    getActiveNotices(verdictLookup.getZoneRecords(zone.id).notices, date).length > 0;
+  const addVerdicts = (hits) =>
+    hits.filter(doesZoneApply).map((hit) => ({
+      ...hit,
+      verdict: vehicle ? verdictLookup.getVerdict({ vehicle, zoneId: hit.zone.id, date }) : null,
+    }));
+
+  const tripZones = getTripZones(trip, zoneIndex);
+  const stops = tripZones.stops.map((entry) => ({
+    ...entry,
+    hits: addVerdicts(entry.hits),
+    legHits: addVerdicts(entry.legHits),
+  }));
+  const route = tripZones.route && { ...tripZones.route, hits: addVerdicts(tripZones.route.hits) };
+
+  const findings = [...new Map(listHits({ stops, route }).map((hit) => [hit.zone.id, hit])).values()];
+  if (vehicle) findings.sort((first, second) => compareVerdicts(first.verdict, second.verdict));
+  return { status: getCheckStatus(vehicle, findings), stops, route, findings };
+};
+
+/** Returns the findings of a check whose zone the vehicle may not simply enter. */
+export const getFailedFindings = (check) =>
+  check.findings.filter(({ verdict }) => verdict && !canEnter(verdict));
+
+/**
+ * Returns the `vehicles` that may enter every zone of a check. The best replacements for `vehicle` come
+ * first: its own class, then the nearest gross weight.
+ */
+export const findPassingVehicles = ({ check, date, vehicle, vehicles, verdictLookup }) => {
+  const canEnterEveryZone = (candidate) =>
+    check.findings.every(({ zone }) =>
+      canEnter(verdictLookup.getVerdict({ vehicle: candidate, zoneId: zone.id, date })),
+    );
+  const getClassDifference = (candidate) => Number(candidate.class !== vehicle.class);
+  const getWeightDifference = (candidate) => Math.abs(candidate.gross_weight_t - vehicle.gross_weight_t);
+  return vehicles
+    .filter(canEnterEveryZone)
+    .sort(
+      (first, second) =>
+        getClassDifference(first) - getClassDifference(second) ||
+        getWeightDifference(first) - getWeightDifference(second),
+    );
+};
