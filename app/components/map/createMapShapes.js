@@ -1,0 +1,49 @@
+import { zoneStatusStyles } from '../../constants/statusStyles.js';
+import { palette, tones } from '../../constants/theme.js';
+
+const OUTLINE_DASH_PATTERN = [7, 4];
+const LEG_DASH_PATTERN = [5, 6];
+
+// Hexadecimal alpha suffixes for the theme's #RRGGBB colours.
+const FILL_ALPHA = '29';
+const SELECTED_FILL_ALPHA = '47';
+
+const getStrokeWidth = (zone, isSelected) => (zone.type === 'highway' ? 4 : 2) + (isSelected ? 1 : 0);
+
+const createZoneShapes = ({ key, rings, zone, status }, selectedZoneId) => {
+  const isSelected = zone.id === selectedZoneId;
+  const color = tones[zoneStatusStyles[status].tone].solid;
+  const strokeWidth = getStrokeWidth(zone, isSelected);
+  const polygon = {
+    key,
+    rings,
+    color,
+    fillColor: color + (isSelected ? SELECTED_FILL_ALPHA : FILL_ALPHA),
+    strokeWidth: zone.is_outline_approximate ? 0 : strokeWidth,
+  };
+  // A polygon's own stroke cannot be dashed on Android.
+  const lines = (zone.is_outline_approximate ? rings : []).map((positions, ringIndex) => ({
+    key: `${key}:${ringIndex}`,
+    positions,
+    color,
+    strokeWidth,
+    dashPattern: OUTLINE_DASH_PATTERN,
+  }));
+  return { polygon, lines };
+};
+
+/** The `polygons` and `lines` props of a map view. A shape's key changes whenever its vertices do. */
+export const createMapShapes = ({ features, selectedZoneId, isLineDashed }) => {
+  const zoneShapes = features.polygons.map((polygon) => createZoneShapes(polygon, selectedZoneId));
+  const lines = zoneShapes.flatMap((shapes) => shapes.lines);
+  if (features.line) {
+    lines.push({
+      key: `line:${features.line.version}`,
+      positions: features.line.positions,
+      color: palette.accent,
+      strokeWidth: isLineDashed ? 3 : 4,
+      dashPattern: isLineDashed ? LEG_DASH_PATTERN : undefined,
+    });
+  }
+  return { polygons: zoneShapes.map((shapes) => shapes.polygon), lines };
+};
