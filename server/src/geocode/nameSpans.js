@@ -1,0 +1,103 @@
+import { CONNECTORS, createCompactKey, createLocalityKey } from './searchKeys.js';
+import { describeStreetWord, FILLER_WORDS, NAME_MODIFIERS } from './vocabulary.js';
+
+/**
+ * Consecutive words of one field that may name a locality.
+ * @typedef {object} NameSpan
+ * @property {import('./parseQuery.js').Field} field
+ * @property {import('./tokenize.js').Token[]} tokens
+ * @property {string[]} keys
+ * @property {boolean} isWhole Covers its field, apart from filler words.
+ * @property {boolean} isAtEdge Starts or ends its field, apart from filler words.
+ * @property {boolean} isFinal Lies in the last field that can name a town.
+ * @property {boolean} isBeforeAddress A street and another name follow, so it is probably an addressee.
+ */
+
+const MAX_SPAN_WORD_COUNT = 7;
+const ORDINAL_PATTERN = /^(\d{1,2})(e|er|[eè]me)?$/i;
+
+const getWord = (token) => token?.words[0];
+
+/** Province codes, the letters of a Dutch postcode or of a house number, "Cedex". */
+function isFiller(token, field) {
+  if (FILLER_WORDS.has(getWord(token))) return true;
+  const followsNumber = token === field.tokens[0] && field.before;
+  const isLast = token === field.tokens.at(-1) && field.tokens.length > 1;
+  if (followsNumber && (token.text.length <= 2 || /^(bis|ter)$/i.test(token.text))) return true;
+  return isLast && /^\p{Lu}{2}$/u.test(token.text);
+}
+
+/** Whether the words from `start` to `end` (exclusive) belong to the street name in their field. */
+function isInStreetName({ tokens, after, hasStreetWord, before }, start, end) {
+  if (!hasStreetWord) return false;
+  const streetWords = tokens.map((token) => describeStreetWord(getWord(token)));
+  if (streetWords.slice(end).some((word) => word?.isTrailing)) return true;
+  const index = streetWords.slice(0, start).findLastIndex(Boolean);
+  if (index < 0) return false;
+  // Without a separator the town can only follow a complete street name: "Via Roma Milano".
+  const isStreetComplete =
+    index < start - 1 || (streetWords[index].isTrailing && index > 0) || !streetWords[index].isLeading;
+  const precedesHouseNumber = after && !after.postcode && !before;
+  return (
+    !isStreetComplete ||
+    precedesHouseNumber ||
+    end < tokens.length ||
+    CONNECTORS.has(getWord(tokens[start - 1]))
+  );
+}
+
+function createSpan(field, start, end) {
+  const tokens = field.tokens.slice(start, end);
+  const words = tokens.flatMap((token) => token.words);
+  const areFillers = (others) => others.every((token) => isFiller(token, field));
+  const startsField = areFillers(field.tokens.slice(0, start));
+  const endsField = areFillers(field.tokens.slice(end));
+  const keys = [...new Set([createLocalityKey(words), createCompactKey(words)])];
+  return { field, tokens, keys, isWhole: startsField && endsField, isAtEdge: startsField || endsField };
+}
+
+function listFieldSpans(field) {
+  const spans = [];
+  for (let start = 0; start < field.tokens.length; start += 1) {
+    if (NAME_MODIFIERS.has(getWord(field.tokens[start - 1])) && !field.hasStreetWord && !field.before)
+      continue;
+    for (let end = start + 1; end <= Math.min(field.tokens.length, start + MAX_SPAN_WORD_COUNT); end += 1) {
+      const isOnlyFiller =
+        end === start + 1 && field.tokens.length > 1 && isFiller(field.tokens[start], field);
+      if (!isOnlyFiller && !isInStreetName(field, start, end)) spans.push(createSpan(field, start, end));
+    }
+  }
+  // Numbered districts: "Paris 15e", "Lyon 3".
+  const ordinal = field.after?.text.match(ORDINAL_PATTERN);
+  if (ordinal && field.tokens.length === 1) {
+    const span = createSpan(field, 0, 1);
+    spans.push({
+      ...span,
+      tokens: [...span.tokens, field.after],
+      keys: [`${span.keys[0]} ${Number(ordinal[1])}`],
+    });
+  }
+  return spans;
+}
+
+/**
+ * Lists every part of the query that may be a locality's name.
+ * @returns {NameSpan[]}
+ */
+export function listNameSpans({ fields }) {
+  const hasName = ({ tokens }) =>
+    tokens.some((token) => token.text.length > 2 && !FILLER_WORDS.has(getWord(token)));
+  const namedFields = fields.filter(hasName);
+  const finalField =
+    namedFields.findLast(({ isStreet, before }) => !isStreet || before?.postcode) ??
+    namedFields.at(-1) ??
+    fields.at(-1);
+  return fields.flatMap((field, index) => {
+    const isBeforeAddress = fields
+      .slice(index + 1, fields.indexOf(finalField))
+      .some(({ isStreet }) => isStreet);
+    const isFinal =
+      field === finalField || (field === namedFields.at(-1) && field.hasStreetWord && finalField.isStreet);
+    return listFieldSpans(field).map((span) => ({ ...span, isFinal, isBeforeAddress }));
+  });
+}
