@@ -1,0 +1,34 @@
+import * as Sentry from '@sentry/react-native';
+import { Platform } from 'react-native';
+
+import { scrubCrashEvent } from '../domain/crashEvent.js';
+
+/**
+ * Starts Sentry, which also catches unhandled errors and rejections. Without `dsn` nothing is sent.
+ *
+ * @param {{ dsn?: string, release?: string }} options
+ * @returns {{ reportError: (error: Error, context?: { operation?: string }) => void }}
+ */
+export const createCrashReporter = ({ dsn, release }) => {
+  if (!dsn) return { reportError: () => {} };
+
+  Sentry.init({
+    dsn,
+    release,
+    // The native SDKs send their own events past `beforeSend`, with request URLs in the breadcrumbs,
+    // and keep undelivered events on disk. Without them, an event that cannot be sent is dropped.
+    enableNative: false,
+    enableNativeNagger: false,
+    enableAutoSessionTracking: false,
+    sendClientReports: false,
+    maxBreadcrumbs: 0,
+    beforeSend: (event) =>
+      scrubCrashEvent({ ...event, tags: { ...event.tags, os: `${Platform.OS}_${Platform.Version}` } }),
+  });
+
+  return {
+    reportError: (error, { operation } = {}) => {
+      Sentry.captureException(error, { tags: { operation, code: error?.code, status: error?.status } });
+    },
+  };
+};

@@ -1,0 +1,66 @@
+import { applyChanges } from './collections.js';
+import { getRecordKey, isPending } from './editRules.js';
+import { pullChanges } from './pullChanges.js';
+import { pushEdits } from './pushEdits.js';
+
+/** Writable under a read-only contract. Other edits wait for it to be restored. */
+const PERSONAL_COLLECTIONS = ['settings', 'alert_reads'];
+
+const MIN_BATCH_SIZE = 100;
+/** Each batch ends in a pass over all records, so a bounded count keeps the total cost linear. */
+const MAX_BATCH_COUNT = 20;
+
+/** Removes accepted edits and marks refused ones, unless a later edit has replaced them. */
+const createOutcomeUpdater = (edits, errorsByEdit) => {
+  const latestEdits = new Map(edits.map((edit) => [getRecordKey(edit), edit]));
+  return (edit) => {
+    if (!errorsByEdit.has(edit)) return edit;
+    const error = errorsByEdit.get(edit);
+    return error && latestEdits.get(getRecordKey(edit)) === edit ? { ...edit, error } : null;
+  };
+};
+
+/**
+ * Sends the replica's pending edits and downloads the server's changes. Calls must not overlap.
+ *
+ * @param {{ replica: import('./replica.js').Replica, syncService: object, recordService: object,
+ *   isReadOnly: boolean, getDeviceTime: () => number }} options
+ * @throws The failure that stopped the sync. Unsent edits stay queued.
+ */
+export const syncReplica = async ({ replica, syncService, recordService, isReadOnly, getDeviceTime }) => {
+  const { signal } = replica;
+  const canSend = (edit) =>
+    isPending(edit) && (!isReadOnly || PERSONAL_COLLECTIONS.includes(edit.collection));
+  const hasEditsToPush = () => replica.getState().edits.some(canSend);
+
+  const pull = async () => {
+    const { cache } = replica.getState();
+    await replica.replaceCache(await pullChanges({ syncService, cache, signal, getDeviceTime }));
+  };
+
+  const pushBatch = async (maxCount) => {
+    const { cache, edits } = replica.getState();
+    const cachedVehicles = cache.collections.vehicles;
+    const result = await pushEdits({ recordService, edits, cachedVehicles, canSend, maxCount, signal });
+    if (result.errorsByEdit.size > 0) {
+      // The cache first: an edit leaves the queue only when its result is on disk.
+      const collections = applyChanges(cache.collections, result.changes);
+      await replica.replaceCache({ ...cache, collections });
+      await replica.changeQueue((state) => ({
+        updateEdit: createOutcomeUpdater(state.edits, result.errorsByEdit),
+      }));
+    }
+    if (result.failure) throw result.failure;
+  };
+
+  // Each batch ends with a pull, but the first one needs a complete cache.
+  if (!replica.getState().cache || !hasEditsToPush()) await pull();
+  await replica.loadQueue();
+
+  const editCount = replica.getState().edits.length;
+  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(editCount / MAX_BATCH_COUNT));
+  while (hasEditsToPush()) {
+    // An edit that cannot be sent must not hold back new notices.
+    await pushBatch(batchSize).finally(pull);
+  }
+};
