@@ -1,0 +1,37 @@
+export default {
+  headers: {
+    plate: 'Registrační značka, Státní poznávací značka, SPZ, RZ',
+    plate_country: 'Země registrace, Stát registrace',
+    class: 'Druh vozidla, Kategorie vozidla, Typ vozidla',
+    euro_standard: 'Emisní norma, Emisní třída, Emisní úroveň, Emisní limit, Norma Euro',
+    fuel: 'Palivo, Druh paliva',
+    engine_fuel: 'Palivo spalovacího motoru',
+    gross_weight_t: `Největší povolená hmotnost, Celková hmotnost, Povolená hmotnost, Maximální hmotnost, Max. hmotnost,
+      Hmotnost soupravy`,
+    first_registered_on: 'Datum první registrace, První registrace, Datum 1. registrace, 1. registrace',
+  },
+  fallbackHeaders: {
+    plate_country: 'Země, Stát',
+    class: 'Druh, Kategorie',
+    fuel: 'Pohon',
+    gross_weight_t: 'Hmotnost, Největší technicky přípustná hmotnost',
+  },
+  classes: {
+    truck: 'Nákladní automobil, Nákladní, Nákladní vozidlo, Tahač, Tahač návěsů, Kamion, NA',
+    bus: 'Autobus, Městský autobus, AB',
+    coach: 'Autokar, Zájezdový autobus, Dálkový autobus',
+    van: 'Dodávka, Užitkový, Užitkové vozidlo',
+    car: 'Osobní automobil, Osobní, Osobní vozidlo, OA',
+    trailer: 'Přívěs, Návěs, Přípojné vozidlo, Nákladní přívěs, Nákladní návěs',
+  },
+  fuels: {
+    diesel: 'Nafta, Motorová nafta, NM',
+    petrol: 'Benzin, Natural, BA, BA 95, BA 95 B',
+    electric: 'Elektřina, Elektrický, EL',
+    hybrid: 'Hybrid, Hybridní',
+    gas: 'Plyn, Zemní plyn',
+    hydrogen: 'Vodík',
+  },
+  totals: 'Celkem, Součet',
+  months: 'ledna, února, března, dubna, května, června, července, srpna, září, října, listopadu, prosince',
+};

@@ -1,0 +1,40 @@
+export default {
+  headers: {
+    plate: 'Matrícula, Número de matrícula, Nº de matrícula, Placa',
+    plate_country: 'País de matriculación',
+    class: 'Tipo de vehículo, Tipo vehículo, Clase de vehículo, Categoría del vehículo',
+    euro_standard:
+      'Norma Euro, Normativa Euro, Nivel de emisiones, Nivel Euro, Clase Euro, Norma de emisiones',
+    fuel: 'Combustible, Tipo de combustible, Carburante',
+    engine_fuel: 'Combustible del motor térmico',
+    gross_weight_t: 'Masa máxima autorizada, Peso máximo autorizado, Peso bruto, MMA, PMA, MMC',
+    first_registered_on: `Primera matriculación, Fecha de primera matriculación, Fecha primera matriculación,
+      Fecha de 1ª matriculación, Fecha 1ª matriculación, 1ª matriculación`,
+  },
+  fallbackHeaders: {
+    plate_country: 'País',
+    class: 'Tipo, Clase, Categoría',
+    fuel: 'Propulsión',
+    gross_weight_t: 'Peso, MMTA, MTMA',
+    first_registered_on: 'Fecha de matriculación, Fecha matriculación',
+  },
+  classes: {
+    truck: 'Camión, Tractocamión, Cabeza tractora, Tractora, Rígido, Tráiler',
+    bus: 'Autobús, Microbús',
+    coach: 'Autocar',
+    van: 'Furgoneta, Furgón, Camioneta',
+    car: 'Turismo, Coche, Automóvil',
+    trailer: 'Remolque, Semirremolque, Tráiler',
+  },
+  fuels: {
+    diesel: 'Diésel, Gasóleo, Gasóleo A, Gasoil, D',
+    petrol: 'Gasolina, G',
+    electric: 'Eléctrico, Eléctrica',
+    hybrid: 'Híbrido, Híbrido enchufable',
+    gas: `Gas, Gas natural, Gas natural comprimido, Gas natural licuado, Gas licuado de petróleo, GLP, GNC,
+      GNL`,
+    hydrogen: 'Hidrógeno',
+  },
+  totals: 'Total, Suma',
+  months: `enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, octubre, noviembre, diciembre`,
+};

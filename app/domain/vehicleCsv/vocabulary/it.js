@@ -1,0 +1,41 @@
+export default {
+  headers: {
+    plate: 'Targa, Numero di targa, N. targa, Targa veicolo',
+    plate_country: 'Paese di immatricolazione',
+    class: `Tipo di veicolo, Tipo veicolo, Tipologia veicolo, Categoria veicolo, Categoria del veicolo,
+      Tipo mezzo`,
+    euro_standard: `Classe Euro, Classe ambientale, Classe di emissione, Categoria Euro, Normativa Euro, Direttiva Euro`,
+    fuel: 'Alimentazione, Carburante, Combustibile',
+    engine_fuel: 'Carburante del motore termico',
+    gross_weight_t: `Massa complessiva, Massa complessiva a pieno carico, Massa massima, Massa massima ammissibile,
+      Massa totale, Peso complessivo, Peso totale, MTT, PTT`,
+    first_registered_on:
+      'Prima immatricolazione, Data di prima immatricolazione, Data prima immatricolazione',
+  },
+  fallbackHeaders: {
+    plate_country: 'Paese, Nazione',
+    class: 'Tipo, Tipologia, Categoria',
+    gross_weight_t: 'Peso, Massa',
+    first_registered_on: 'Data di immatricolazione, Data immatricolazione',
+  },
+  classes: {
+    truck: `Autocarro, Camion, Motrice, Trattore, Trattore stradale, Trattore per semirimorchio, Autoarticolato,
+      Autotreno`,
+    bus: 'Autobus, Autobus urbano',
+    coach: 'Pullman, Corriera, Autobus turistico, Autobus granturismo',
+    van: 'Furgone, Furgoncino, Veicolo commerciale leggero',
+    car: 'Autovettura, Automobile, Auto',
+    trailer: 'Rimorchio, Semirimorchio',
+  },
+  fuels: {
+    diesel: 'Gasolio, Gasol',
+    petrol: 'Benzina, Benz',
+    electric: 'Elettrico, Elettrica, Elettr',
+    hybrid: 'Ibrido, Ibrida',
+    gas: 'Gas, Metano, GPL, B/GPL, B/Met',
+    hydrogen: 'Idrogeno',
+  },
+  totals: 'Totale',
+  months: `gennaio, febbraio, marzo, aprile, maggio, giugno, luglio, agosto, settembre, ottobre, novembre,
+      dicembre`,
+};
