@@ -1,11 +1,11 @@
 import * as turf from '@turf/turf';
 import { findAdministrativeAreas } from './administrativeAreas.js';
-import { buildCommuneCells } from './frenchCommunes.js';
+import { buildCommuneCells } from './communeCells.js';
 
 const METERS_PER_DEGREE = 111_320;
-/** The simplification tolerance as a share of the outline's accuracy. */
-const TOLERANCE_RATIO = 0.05;
-/** Neighbouring areas of a generalised dataset leave slivers between them when they are merged. */
+const SIMPLIFICATION_TOLERANCE_M = 80;
+/** Datasets leave out rivers and harbours, and merged cells leave seams. Gaps up to twice this wide are filled. */
+const GAP_RADIUS_M = 500;
 const MIN_RING_AREA_M2 = 10_000;
 
 /** Parses `lat lng, lat lng, ...` into GeoJSON positions. */
@@ -31,6 +31,11 @@ const bufferRoad = ({ line, half_width_m }) =>
 const mergeFeatures = (features) =>
   features.length > 1 ? turf.union(turf.featureCollection(features)) : features[0];
 
+const fillGaps = (feature) => {
+  const options = { units: 'meters', steps: 2 };
+  return turf.buffer(turf.buffer(feature, GAP_RADIUS_M, options), -GAP_RADIUS_M, options);
+};
+
 const removeSlivers = (feature) => {
   const isLargeEnough = (ring) => turf.area(turf.polygon([ring])) >= MIN_RING_AREA_M2;
   const polygons = turf.flatten(feature).features.map(({ geometry }) => geometry.coordinates);
@@ -41,10 +46,10 @@ const removeSlivers = (feature) => {
 
 /**
  * Builds the GeoJSON Feature of one definition: the union of its `areas`, `communes`, `rings` and `roads`,
- * restricted to the ring `within` and reduced by the rings in `except`.
+ * restricted to the ring `within`, without the `excluded_roads`.
  */
 export const buildOutline = async (definition, naturalEarthDirectory) => {
-  const { basis, accuracy_m, areas, communes, rings = [], roads = [], within, except = [] } = definition;
+  const { basis, accuracy_m, areas, communes, rings = [], roads = [], within, excluded_roads } = definition;
   if (!basis || !(accuracy_m > 0)) throw new Error('A definition requires basis and a positive accuracy_m');
 
   const packageParts = [
@@ -57,14 +62,15 @@ export const buildOutline = async (definition, naturalEarthDirectory) => {
     ...roads.map(bufferRoad),
   ]);
   if (within) outline = turf.intersect(turf.featureCollection([outline, parseRing(within)]));
-  if (except.length > 0)
-    outline = turf.difference(turf.featureCollection([outline, ...except.map(parseRing)]));
-
-  outline = removeSlivers(outline);
-  if (areas)
-    outline = turf.simplify(outline, { tolerance: (accuracy_m * TOLERANCE_RATIO) / METERS_PER_DEGREE });
+  if (packageParts.length > 0) {
+    const tolerance = SIMPLIFICATION_TOLERANCE_M / METERS_PER_DEGREE;
+    outline = turf.simplify(fillGaps(outline), { tolerance });
+  }
+  if (excluded_roads) {
+    outline = turf.difference(turf.featureCollection([outline, ...excluded_roads.map(bufferRoad)]));
+  }
   const credits = packageParts.map(({ credit }) => credit).join('; ') || 'model-compiled';
-  return turf.feature(turf.rewind(turf.truncate(outline, { precision: 4 })).geometry, {
+  return turf.feature(turf.rewind(turf.truncate(removeSlivers(outline), { precision: 4 })).geometry, {
     outline_source: `${basis} (${credits})`,
     outline_accuracy_m: accuracy_m,
   });

@@ -1,10 +1,10 @@
 be-brussels:
   basis: Border of the Brussels-Capital Region
-  accuracy_m: 2000
+  accuracy_m: 1700
   areas: { dataset: regions, names: [Brussels-Capital] }
 be-antwerp:
   basis: Inside the Singel and the Ring, with Linkeroever
-  accuracy_m: 2000
+  accuracy_m: 800
   rings:
     - 51.2400 4.4030, 51.2410 4.4180, 51.2350 4.4300, 51.2260 4.4400, 51.2160 4.4460, 51.2070 4.4400, 51.1990 4.4330, 51.1920 4.4220, 51.1920 4.4050, 51.1960 4.3900, 51.2020 4.3750, 51.2120 4.3650, 51.2200 4.3560, 51.2310 4.3620, 51.2350 4.3780, 51.2340 4.3950
 be-ghent:

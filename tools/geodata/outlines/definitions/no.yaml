@@ -1,4 +1,4 @@
 no-oslo:
   basis: Municipal border of Oslo
-  accuracy_m: 2000
+  accuracy_m: 3000
   areas: { dataset: regions, names: [Oslo] }
