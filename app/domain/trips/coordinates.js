@@ -26,6 +26,7 @@ export const isValidPoint = ({ lat, lng }) => Math.abs(lat) <= 90 && Math.abs(ln
 const isInEurope = ({ lat, lng }) =>
   lat >= EUROPE.south && lat <= EUROPE.north && lng >= EUROPE.west && lng <= EUROPE.east;
 
+/** Also turns the labels `lat` and `lon` into hemisphere prefixes. */
 const normalizeText = (text) =>
   text
     .toUpperCase()
@@ -33,7 +34,9 @@ const normalizeText = (text) =>
     .replace(/[º˚]/g, '°')
     .replace(/[′’´]/g, "'")
     .replace(/[″”“]|''/g, '"')
-    .replace(/\b(?:GPS|LAT(?:ITUDE)?|LNG|LON(?:G|GITUDE)?)\b\s*[:=]?|[()[\]]/g, ' ')
+    .replace(/\bLAT(?:ITUDE)?\b\s*[:=]?/, 'N')
+    .replace(/\b(?:LNG|LON|LONG|LONGITUDE)\b\s*[:=]?/, 'E')
+    .replace(/^GPS\b:?|[()[\]]/g, ' ')
     .replace(/\s+/g, ' ')
     .trim();
 
@@ -47,7 +50,8 @@ const toDegrees = (hemisphere, degrees, minutes = '0', seconds = '0') => {
 const parseHemispherePair = (text) => {
   const prefixed = text.match(PREFIXED_PAIR);
   const suffixed = text.match(SUFFIXED_PAIR);
-  if (!prefixed && !suffixed) return null;
+  // Without a fraction or a degree sign, `N7 E45` names two roads.
+  if ((!prefixed && !suffixed) || !/\d[.,]\d|°/.test(text)) return null;
   const angles = prefixed
     ? [prefixed.slice(1, 5), prefixed.slice(5, 9)]
     : [

@@ -30,13 +30,11 @@ const splitIntoRuns = (positions, segmentLengths) => {
     if (index < segmentLengths.length - 1 && runMeters + segmentLengths[index + 1] <= MAX_RUN_METERS) return;
     const metersPerDegreeEast = getLongitudeScale(positions[runStart][1]) * METERS_PER_DEGREE;
     runs.push(
-      positions
-        .slice(runStart, index + 2)
-        .map((position) => ({
-          x: position[0] * metersPerDegreeEast,
-          y: position[1] * METERS_PER_DEGREE,
-          position,
-        })),
+      positions.slice(runStart, index + 2).map((position) => ({
+        x: position[0] * metersPerDegreeEast,
+        y: position[1] * METERS_PER_DEGREE,
+        position,
+      })),
     );
     runStart = index + 1;
     runMeters = 0;
