@@ -3,6 +3,7 @@ import { getAccess } from '../domain/access.js';
 import { toDateString } from '../domain/dates.js';
 import { createEditor } from '../sync/editor.js';
 import { createSyncScheduler } from '../sync/syncScheduler.js';
+import { createAccessErrorHandler } from './accessErrorHandler.js';
 import { createAccountActions } from './accountActions.js';
 import { createDataStore } from './dataStore.js';
 import { createDateTracker } from './dateTracker.js';
@@ -47,12 +48,7 @@ export const createRuntime = (services, { getDeviceTime = () => Date.now() } = {
   const editor = createEditor({ getReplica: replicaManager.getReplica, getDeviceTime, onEdit: requestSync });
 
   session.addEndListener(preferences.clear);
-  apiClient.addErrorListener((error) => {
-    if (error.code === 'unauthenticated') session.end('session_expired');
-    // A 403 means that the contract, tier or role has changed. The new contract moves the screens.
-    // If it cannot be fetched now, the next sync fetches it.
-    else if (error.status === 403) session.refreshContract().catch(() => {});
-  });
+  apiClient.addErrorListener(createAccessErrorHandler(session));
 
   const getSettings = () => selectSettings(dataStore.getState());
 
@@ -76,7 +72,10 @@ export const createRuntime = (services, { getDeviceTime = () => Date.now() } = {
       stopAutoSync();
     },
     /** Takes the operating system's word on the connection, so that no request has to fail first. */
-    setConnected: (isConnected) => (isConnected ? requestSync() : dataStore.setState({ isOffline: true })),
+    setConnected: (isConnected) => {
+      if (!isConnected) dataStore.setState({ isOffline: true });
+      else if (dataStore.getState().isOffline) requestSync();
+    },
     /** The listener runs after any end of the session, an expired one included. */
     addSignOutListener: session.addEndListener,
 

@@ -5,7 +5,10 @@ import { removeQueues } from '../sync/queueStorage.js';
 import { createSerialExecutor } from '../sync/serialExecutor.js';
 import { createSessionStorage } from './sessionStorage.js';
 
-/** @typedef {'session_expired' | 'signed_out' | 'account_deleted'} SignOutReason */
+/** @typedef {'session_expired' | 'account_switched' | 'signed_out' | 'account_deleted'} SignOutReason */
+
+/** After any other end of a session, unsent edits wait for their owner's next sign-in. */
+const REASONS_TO_DISCARD_EDITS = ['signed_out', 'account_deleted'];
 
 const createSessionStore = () =>
   createStore(() => ({
@@ -82,6 +85,8 @@ export const createSession = ({ services, replicaManager, reportError }) => {
 
   /** Starts a session with a token that the server has just issued. */
   const begin = async (newToken) => {
+    // A link can sign in while another session is open, whose edits must not be sent with `newToken`.
+    if (token) await end('account_switched');
     await runTransition(async () => {
       await sessionStorage.writeToken(newToken);
       setToken(newToken);
@@ -92,7 +97,7 @@ export const createSession = ({ services, replicaManager, reportError }) => {
   /**
    * Ends the session and removes its data. Every step is tried, whichever others fail.
    *
-   * @param {SignOutReason} reason An expired session keeps its unsent edits for the next sign-in.
+   * @param {SignOutReason} reason
    */
   const end = (reason) => {
     setToken(null);
@@ -102,7 +107,7 @@ export const createSession = ({ services, replicaManager, reportError }) => {
       await replicaManager.closeReplica();
       await runOrReport('remove_token', sessionStorage.removeToken);
       await runOrReport('remove_contract', sessionStorage.removeContract);
-      if (reason !== 'session_expired')
+      if (REASONS_TO_DISCARD_EDITS.includes(reason))
         await runOrReport('remove_queue', () => removeQueues(storage, userId));
       for (const listener of endListeners) await runOrReport('sign_out_listener', () => listener(reason));
     });

@@ -37,7 +37,7 @@ export const pushEdits = async ({ recordService, edits, cachedVehicles, canSend,
     edits.filter((edit) => edit.collection === 'vehicles' && !isPending(edit)).map(({ record }) => record.id),
   );
   const isVehicleUnsaved = (id) =>
-    refusedVehicleIds.has(id) && !cachedVehicles.has(id) && !changes.vehicles.has(id);
+    id !== null && refusedVehicleIds.has(id) && !cachedVehicles.has(id) && !changes.vehicles.has(id);
 
   const sendEdit = ({ collection, action, record }) =>
     action === 'put'
