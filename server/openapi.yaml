@@ -974,7 +974,7 @@ components:
         members: { type: array, items: { $ref: '#/components/schemas/Member' } }
         settings: { type: array, items: { $ref: '#/components/schemas/Settings' } }
         deleted:
-          description: Deleted ids for every collection.
+          description: Deleted ids by collection. A collection without any is left out.
           type: object
           additionalProperties: { type: array, items: { type: string } }
     GeocodeResult:

@@ -1,6 +1,6 @@
 import { generateToken, hashText } from './secrets.js';
 
-const SESSION_LIFETIME = '90 days';
+export const SESSION_LIFETIME = '90 days';
 
 /** Creates a session for `userId` and returns its token. Only the token's hash is stored. */
 export async function createSession(database, userId) {

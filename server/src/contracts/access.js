@@ -1,3 +1,6 @@
+/** In ascending order: each tier includes the features of those before it. */
+export const TIERS = ['basic', 'pro', 'fleet'];
+
 const READ_ONLY_DAY_COUNT = 7;
 const DAY_MS = 86_400_000;
 const VEHICLE_LIMITS = { basic: 0, pro: 10, fleet: null };

@@ -1,7 +1,10 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
+import { CommandError } from '../admin/CommandError.js';
 
-export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Applies the pending migrations in one transaction and returns their names. */
 export async function migrateDatabase(pool) {
@@ -19,5 +22,18 @@ export async function migrateDatabase(pool) {
     return migrations.map((migration) => migration.name);
   } finally {
     client.release();
+  }
+}
+
+/** Throws unless every migration has been applied. */
+export async function assertMigrated(pool) {
+  const { rows } = await pool.query('SELECT name FROM migrations');
+  const appliedNames = new Set(rows.map((row) => row.name));
+  const names = (await readdir(MIGRATIONS_DIRECTORY)).map((fileName) => path.basename(fileName, '.sql'));
+  const pendingName = names.find((name) => !appliedNames.has(name));
+  if (pendingName) {
+    throw new CommandError(
+      `Migration ${pendingName} has not been applied. Run: npm run migrate --prefix server`,
+    );
   }
 }

@@ -1,0 +1,12 @@
+import { rotateEpoch } from '../sync/rotateEpoch.js';
+
+/** Registers `rotate-epoch`. */
+export function registerMaintenanceCommands(program, { pool }) {
+  program
+    .command('rotate-epoch')
+    .description('make every device sync afresh; run it after restoring a backup')
+    .action(async () => {
+      await rotateEpoch(pool);
+      console.log('Rotated the epoch. Every device will replace its cache at its next sync.');
+    });
+}
