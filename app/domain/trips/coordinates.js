@@ -90,5 +90,5 @@ export const parseCoordinates = (text) => {
 };
 
 /** Formats a point with hemispheres, which show how typed coordinates were read. */
-export const formatCoordinates = ({ lat, lng }) =>
-  `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lng).toFixed(5)}° ${lng < 0 ? 'W' : 'E'}`;
+export const formatCoordinates = ({ lat, lng }, decimalCount = 5) =>
+  `${Math.abs(lat).toFixed(decimalCount)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lng).toFixed(decimalCount)}° ${lng < 0 ? 'W' : 'E'}`;
