@@ -13,6 +13,7 @@ export const zoneStatusStyles = {
   ban: { tone: 'danger', icon: 'ban' },
   notice: { tone: 'warning', icon: 'warning' },
   normal: { tone: 'success', icon: 'radio-button-on' },
+  lifted: { tone: 'neutral', icon: 'arrow-undo' },
 };
 
 export const zoneTypeIcons = {
