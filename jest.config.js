@@ -34,6 +34,7 @@ const createPhoneProject = (platform) => ({
   roots: ['<rootDir>/test'],
   testMatch: ['<rootDir>/test/{screens,native}/**/*.test.{js,jsx}'],
   setupFiles: ['<rootDir>/test/support/mockNativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.js'],
   // Loads the TypeScript source, as Metro does, so that it passes through the worklets Babel plugin.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transformIgnorePatterns,

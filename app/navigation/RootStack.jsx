@@ -1,0 +1,88 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useAccess } from '../hooks/useAccess.js';
+import { useSession } from '../hooks/useSession.js';
+import AboutScreen from '../screens/AboutScreen/index.jsx';
+import CheckResultScreen from '../screens/CheckResultScreen/index.jsx';
+import CheckScreen from '../screens/CheckScreen/index.jsx';
+import ContractScreen from '../screens/ContractScreen/index.jsx';
+import CoverageScreen from '../screens/CoverageScreen/index.jsx';
+import CredentialEditScreen from '../screens/CredentialEditScreen/index.jsx';
+import FleetZoneScreen from '../screens/FleetZoneScreen/index.jsx';
+import InviteScreen from '../screens/InviteScreen/index.jsx';
+import MagicLinkScreen from '../screens/MagicLinkScreen/index.jsx';
+import NotSavedScreen from '../screens/NotSavedScreen/index.jsx';
+import PinPickerScreen from '../screens/PinPickerScreen/index.jsx';
+import SetPasswordScreen from '../screens/SetPasswordScreen/index.jsx';
+import SignInScreen from '../screens/SignInScreen/index.jsx';
+import VehicleDetailScreen from '../screens/VehicleDetailScreen/index.jsx';
+import VehicleEditScreen from '../screens/VehicleEditScreen/index.jsx';
+import VehicleImportScreen from '../screens/VehicleImportScreen/index.jsx';
+import WatchlistScreen from '../screens/WatchlistScreen/index.jsx';
+import ZoneDetailScreen from '../screens/ZoneDetailScreen/index.jsx';
+import ZoneListScreen from '../screens/ZoneListScreen/index.jsx';
+import ScreenGate from './ScreenGate.jsx';
+import SectionDrawer from './SectionDrawer.jsx';
+
+const Stack = createNativeStackNavigator();
+
+/** The task screens above the drawer, by the section whose gate they share. */
+const gatedScreensBySection = {
+  Map: { ZoneDetail: ZoneDetailScreen, ZoneList: ZoneListScreen, Coverage: CoverageScreen },
+  Check: { Check: CheckScreen, CheckResult: CheckResultScreen, PinPicker: PinPickerScreen },
+  Alerts: { Watchlist: WatchlistScreen },
+  Vehicles: {
+    VehicleDetail: VehicleDetailScreen,
+    VehicleEdit: VehicleEditScreen,
+    CredentialEdit: CredentialEditScreen,
+    VehicleImport: VehicleImportScreen,
+  },
+  Fleet: { FleetZone: FleetZoneScreen },
+};
+
+const signedOutScreens = (
+  <Stack.Group navigationKey="signed-out">
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
+    <Stack.Screen name="Invite" component={InviteScreen} />
+  </Stack.Group>
+);
+
+const lockedScreens = (
+  <Stack.Group navigationKey="locked">
+    <Stack.Screen name="Contract" component={ContractScreen} />
+  </Stack.Group>
+);
+
+const contractScreens = (
+  <Stack.Group navigationKey="contract">
+    <Stack.Screen name="Main" component={SectionDrawer} />
+    {Object.entries(gatedScreensBySection).map(([section, screens]) => (
+      <Stack.Group
+        key={section}
+        screenLayout={({ children }) => <ScreenGate section={section}>{children}</ScreenGate>}
+      >
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Group>
+    ))}
+    <Stack.Screen name="Contract" component={ContractScreen} />
+    <Stack.Screen name="NotSaved" component={NotSavedScreen} />
+    <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+    <Stack.Screen name="About" component={AboutScreen} />
+  </Stack.Group>
+);
+
+/** Registers only the screens that the session and the contract allow, so no other can be reached. */
+const RootStack = () => {
+  const { status } = useSession();
+  const { level } = useAccess();
+  const signedInScreens = level === 'locked' ? lockedScreens : contractScreens;
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {status === 'signed_in' ? signedInScreens : signedOutScreens}
+    </Stack.Navigator>
+  );
+};
+
+export default RootStack;

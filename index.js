@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import App from './App.js';
+import { createContractService } from './app/api/contractService.js';
+import { createGeocoder } from './app/api/geocoder.js';
+import { createApiClient } from './app/api/httpClient.js';
+import { createCrashReporter } from './app/native/crashReporter.js';
+import { files } from './app/native/files.js';
+import NativeDatePicker from './app/native/NativeDatePicker.jsx';
+import NativeMapView from './app/native/NativeMapView.jsx';
+import { secureStore } from './app/native/secureStore.js';
+import { createRuntime } from './app/store/runtime.js';
+
+const apiClient = createApiClient({ baseUrl: process.env.EXPO_PUBLIC_API_URL });
+
+const services = {
+  apiClient,
+  contractService: createContractService(apiClient),
+  geocoder: createGeocoder(apiClient),
+  crashReporter: createCrashReporter({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
+  storage: AsyncStorage,
+  secureStore,
+  files,
+  MapView: NativeMapView,
+  DatePicker: NativeDatePicker,
+};
+
+const runtime = createRuntime(services);
+
+registerRootComponent(() => <App services={services} runtime={runtime} />);
