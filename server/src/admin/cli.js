@@ -6,6 +6,7 @@ import { registerGeocodeCommands } from '../geocode/commands.js';
 import { registerMaintenanceCommands } from '../maintenance/commands.js';
 import { registerNoticeCommands } from '../notices/commands.js';
 import { registerOrganisationCommands } from '../organisations/commands.js';
+import { registerOutlineCommands } from '../outlines/commands.js';
 import { runCommand } from './runCommand.js';
 
 await runCommand(async () => {
@@ -14,6 +15,7 @@ await runCommand(async () => {
   const program = new Command('admin').description('The ZoneAhead back office.');
   registerOrganisationCommands(program, context);
   registerContentCommands(program, context);
+  registerOutlineCommands(program, context);
   registerNoticeCommands(program, context);
   registerGeocodeCommands(program, context);
   registerMaintenanceCommands(program, context);
