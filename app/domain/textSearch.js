@@ -1,7 +1,7 @@
 const FOLDED_LETTERS = { ß: 'ss', ø: 'o', æ: 'ae', œ: 'oe', ł: 'l', đ: 'd' };
 
 /** Lower-cases and strips accents. `oe` folds like `ö`, so that `Koeln`, `Koln` and `Köln` are equal. */
-const splitIntoWords = (text) =>
+export const splitIntoWords = (text) =>
   text
     .toLowerCase()
     .normalize('NFD')

@@ -20,6 +20,11 @@ const roundDegrees = (degrees) => Math.round(degrees * 1e5) / 1e5;
 export const getSegmentLengths = (positions) =>
   positions.slice(1).map((position, index) => getDistance(positions[index], position));
 
+export const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
+
+/** Returns the length of a line in metres. */
+export const getLineLength = (positions) => sumValues(getSegmentLengths(positions));
+
 /** Splits a line into runs that share their end positions, each projected to metres. */
 const splitIntoRuns = (positions, segmentLengths) => {
   const runs = [];

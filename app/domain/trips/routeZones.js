@@ -1,11 +1,10 @@
 import { getDistanceToSegment } from '../geometry/distance.js';
 import { findHighwayContacts } from './legZones.js';
-import { getSegmentLengths, MAX_TRACED_SEGMENT_METERS } from './route.js';
+import { getSegmentLengths, MAX_TRACED_SEGMENT_METERS, sumValues } from './route.js';
 
 /** How far a stop may be from a route, beyond its own radius, and still count as served by it. */
 const MAX_STOP_OFFSET_METERS = 5000;
 
-const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 const isGap = (segmentLength) => segmentLength > MAX_TRACED_SEGMENT_METERS;
 
 /** Splits a route into traced sections and gaps, as ranges of point indexes. */

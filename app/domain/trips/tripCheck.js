@@ -2,27 +2,31 @@ import { canEnter, compareVerdicts } from '../verdictStatus.js';
 import { getActiveNotices, isZoneInForce } from '../zoneStatus.js';
 import { getTripZones, listHits } from './tripZones.js';
 
-const getCheckStatus = (vehicle, findings) => {
+const getCheckStatus = ({ isPast, vehicle, findings }) => {
+  if (isPast) return 'past';
   if (!vehicle) return 'no_vehicle';
   return findings.length > 0 ? findings[0].verdict.status : 'no_zones';
 };
 
 /**
- * Checks a trip for `vehicle` on the trip's date. It returns the result of `findTripZones` with a
- * `verdict` on each hit (null without a vehicle) and without the zones that do not apply that day, plus:
+ * Checks a trip for `vehicle` on the trip's date. It returns the result of `findTripZones` without the
+ * zones that do not apply that day and with a `verdict` on each hit, plus:
  * - `findings`: one hit per zone, worst verdict first;
- * - `status`: the worst verdict's status, `no_vehicle`, or `no_zones`. Finding no zone is never `allowed`,
- *   because the catalogue does not cover every place.
+ * - `status`: the worst verdict's status; `past` or `no_vehicle`, where every verdict is null; or `no_zones`.
+ *   Finding no zone is never `allowed`, because the catalogue does not cover every place.
  */
-export const checkTrip = ({ trip, vehicle, zoneIndex, verdictLookup }) => {
+export const checkTrip = ({ trip, vehicle, today = trip.date, zoneIndex, verdictLookup }) => {
   const { date } = trip;
+  // The cache does not keep the notices of past days, so a past verdict could be wrong.
+  const isPast = date < today;
+  const hasVerdicts = Boolean(vehicle) && !isPast;
   const doesZoneApply = ({ zone }) =>
     isZoneInForce(zone, date) ||
     getActiveNotices(verdictLookup.getZoneRecords(zone.id).notices, date).length > 0;
   const addVerdicts = (hits) =>
     hits.filter(doesZoneApply).map((hit) => ({
       ...hit,
-      verdict: vehicle ? verdictLookup.getVerdict({ vehicle, zoneId: hit.zone.id, date }) : null,
+      verdict: hasVerdicts ? verdictLookup.getVerdict({ vehicle, zoneId: hit.zone.id, date }) : null,
     }));
 
   const tripZones = getTripZones(trip, zoneIndex);
@@ -34,8 +38,8 @@ export const checkTrip = ({ trip, vehicle, zoneIndex, verdictLookup }) => {
   const route = tripZones.route && { ...tripZones.route, hits: addVerdicts(tripZones.route.hits) };
 
   const findings = [...new Map(listHits({ stops, route }).map((hit) => [hit.zone.id, hit])).values()];
-  if (vehicle) findings.sort((first, second) => compareVerdicts(first.verdict, second.verdict));
-  return { status: getCheckStatus(vehicle, findings), stops, route, findings };
+  if (hasVerdicts) findings.sort((first, second) => compareVerdicts(first.verdict, second.verdict));
+  return { status: getCheckStatus({ isPast, vehicle, findings }), stops, route, findings };
 };
 
 /** Returns the findings of a check whose zone the vehicle may not simply enter. */

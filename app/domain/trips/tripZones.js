@@ -54,10 +54,10 @@ export const findTripZones = ({ stops, route }, zoneIndex) => {
   };
 };
 
-/** Returns every hit in the result of `findTripZones` or `checkTrip`; a zone may recur. */
+/** Returns every hit of `findTripZones` or `checkTrip`, the route's first; a zone may recur. */
 export const listHits = ({ stops, route }) => [
-  ...stops.flatMap(({ hits, legHits }) => [...hits, ...legHits]),
   ...(route?.hits ?? []),
+  ...stops.flatMap(({ hits, legHits }) => [...hits, ...legHits]),
 ];
 
 const getZoneIds = (hits) => [...new Set(hits.map(({ zone }) => zone.id))];

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../../components/AppText.jsx';
+import Banner from '../../components/Banner.jsx';
+import Button from '../../components/Button.jsx';
+import Column from '../../components/Column.jsx';
+import DataAgeLabel from '../../components/DataAgeLabel.jsx';
+import Disclaimer from '../../components/Disclaimer.jsx';
+import FootNote from '../../components/FootNote.jsx';
+import IconButton from '../../components/IconButton.jsx';
+import Row from '../../components/Row.jsx';
+import Screen from '../../components/Screen.jsx';
+import ScrollBody from '../../components/ScrollBody.jsx';
+import StatusBanners from '../../components/StatusBanners.jsx';
+import VehiclePicker from '../../components/VehiclePicker.jsx';
+import { spacing } from '../../constants/theme.js';
+import { useAccess } from '../../hooks/useAccess.js';
+import { useDays } from '../../hooks/useDays.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useShareTrip } from '../../hooks/useShareTrip.js';
+import { useTripCheck } from '../../hooks/useTripCheck.js';
+import { describeCheckScope, getDefaultTripName } from '../../locales/tripText.js';
+import CheckHeadline from './CheckHeadline.jsx';
+import CheckTimeline from './CheckTimeline.jsx';
+import PassingVehicles from './PassingVehicles.jsx';
+import SaveTripButton from './SaveTripButton.jsx';
+import TripMap from './TripMap.jsx';
+
+/** `trip` is what is checked: a draft, or `savedTrip` itself. Another vehicle can be tried before saving. */
+const CheckResult = ({ trip, savedTrip }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { tomorrow } = useDays();
+  const { canEdit, canEditTrip } = useAccess();
+  const shareTrip = useShareTrip();
+  const [triedVehicleId, setTriedVehicleId] = useState();
+  const { check, vehicle } = useTripCheck(trip, triedVehicleId);
+
+  const name = trip.name ?? getDefaultTripName(trip);
+  const isDraft = trip !== savedTrip;
+  const vehicleId = vehicle?.id ?? null;
+  const canSave = savedTrip ? canEditTrip(savedTrip) : canEdit;
+  const hasChanges = isDraft || vehicleId !== trip.vehicle_id;
+
+  const actions = (
+    <>
+      {!isDraft && canSave && (
+        <IconButton
+          icon="create-outline"
+          label={t('trips.edit')}
+          onPress={() => navigation.navigate('Check', { tripId: trip.id })}
+        />
+      )}
+      <IconButton
+        icon="share-outline"
+        label={t('trips.share')}
+        onPress={() => shareTrip({ trip: { ...trip, name }, check, vehicle })}
+      />
+    </>
+  );
+  const footer = canSave && hasChanges && (
+    <SaveTripButton trip={trip} savedTrip={savedTrip} name={name} vehicleId={vehicleId} />
+  );
+
+  return (
+    <Screen title={trip.name ?? t('check.result.title')} isWhite actions={actions} footer={footer}>
+      <ScrollBody>
+        <CheckHeadline check={check} />
+        <StatusBanners hasSyncBanner={false} />
+        {trip.date > tomorrow && (
+          <Banner tone="neutral" icon="calendar-outline" message={t('check.noticesNotKnown')} />
+        )}
+        {check.route && check.stops.some(({ isOnRoute }) => !isOnRoute) && (
+          <Banner tone="warning" icon="warning" message={t('check.route.stopsApart')} />
+        )}
+        <Column gap={6}>
+          <Row isSpread canWrap>
+            <AppText variant="label">{format.formatRelativeDay(trip.date)}</AppText>
+            <DataAgeLabel />
+          </Row>
+          <VehiclePicker vehicle={vehicle} onChange={setTriedVehicleId} />
+        </Column>
+        <PassingVehicles check={check} date={trip.date} vehicle={vehicle} onSelect={setTriedVehicleId} />
+        <TripMap trip={trip} />
+        <CheckTimeline check={check} trip={trip} vehicle={vehicle} />
+        <Column gap={spacing.sm}>
+          {describeCheckScope(check, { t, format }).map((text) => (
+            <FootNote key={text} icon="git-branch-outline" text={text} />
+          ))}
+          <Disclaimer />
+          <Button
+            variant="link"
+            title={t('check.result.coverage')}
+            onPress={() => navigation.navigate('Coverage')}
+          />
+        </Column>
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+export default CheckResult;

@@ -1,0 +1,15 @@
+import { useController } from 'react-hook-form';
+
+import { useRecord } from '../../hooks/useRecord.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { useSelectedVehicle } from '../../hooks/useSelectedVehicle.js';
+
+/** Binds the form's vehicle. Until one is chosen, a new check uses the user's vehicle, or the only one. */
+export const useCheckVehicle = (control, isNewCheck) => {
+  const { field } = useController({ control, name: 'vehicle_id' });
+  const vehicles = useRecords('vehicles');
+  const chosenVehicle = useRecord('vehicles', field.value);
+  const { vehicle: selectedVehicle } = useSelectedVehicle();
+  const defaultVehicle = selectedVehicle ?? (vehicles.length === 1 ? vehicles[0] : null);
+  return { vehicle: chosenVehicle ?? (isNewCheck ? defaultVehicle : null), setVehicleId: field.onChange };
+};
