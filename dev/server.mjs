@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
+import { startAlertMailer } from '../server/src/alerts/alertMailer.js';
 import { createApp } from '../server/src/app.js';
 import { loadConfig } from '../server/src/config.js';
 import { loadContent } from '../server/src/content/loadContent.js';
@@ -49,6 +50,7 @@ export async function startDevServer({
   port = 0,
   mailPort = 0,
   mailWebPort = 0,
+  alertIntervalMs,
   ...databaseOptions
 } = {}) {
   await prepareDatabase({ databaseUrl, ...databaseOptions });
@@ -71,9 +73,10 @@ export async function startDevServer({
   const mailer = { ...smtpMailer, send: (message) => mailCatcher.ready.then(() => smtpMailer.send(message)) };
   const context = { pool, mailer, config, logger: createLogger('warn') };
   app.use(createApp(context));
+  const alertMailer = startAlertMailer({ ...context, intervalMs: alertIntervalMs });
 
   async function stop() {
-    await server.close();
+    await Promise.all([server.close(), alertMailer.stop()]);
     await mailer.close();
     await Promise.all([mailCatcher.stop(), pool.end()]);
   }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { CommandError } from './admin/CommandError.js';
 import { runCommand } from './admin/runCommand.js';
+import { startAlertMailer } from './alerts/alertMailer.js';
 import { createApp } from './app.js';
 import { loadConfig, readEnvironment } from './config.js';
 import { assertMigrated } from './database/migrate.js';
@@ -18,7 +19,7 @@ async function serveUntilSignal(context) {
   const server = await listen(createApp(context), config.port).catch((error) => {
     throw new CommandError(`Cannot listen on PORT ${config.port} (${error.code}).`);
   });
-  const jobs = [startCleanupJob(context)];
+  const jobs = [startCleanupJob(context), startAlertMailer(context)];
   const signal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   logger.info({ port: server.port }, 'listening');
 
