@@ -86,9 +86,10 @@ export const noticeFields = {
 
 /** Parse options that report the rejected value, and name a missing field as such. */
 export const PARSE_OPTIONS = {
-  error: ({ code, input, values }) => {
+  error: ({ code, input, keys, values }) => {
     if (input === undefined) return 'is required';
     if (code === 'invalid_value') return `${JSON.stringify(input)} is not one of ${values.join(', ')}`;
+    if (code === 'unrecognized_keys') return `unknown field ${keys.join(', ')}; correct or remove it`;
     return undefined;
   },
 };

@@ -54,8 +54,6 @@ export function createNoticeRowSchema(dateOrder) {
       affected_classes: acceptText(parseClassList, noticeFields.affected_classes).optional(),
       vehicle_filters: acceptText(parseFilterList, noticeFields.vehicle_filters).optional(),
       excludes_coaches: z.union([z.boolean(), z.stringbool()], 'must be true or false').optional(),
-      // For the editor only; never published.
-      comment: z.unknown().optional(),
     })
     .superRefine(createDateOrderCheck('effective_date', 'effective_until'))
     .superRefine(createCoachCheck('affected_classes', 'vehicle_filters'));

@@ -4,16 +4,18 @@ import { PARSE_OPTIONS } from '../content/fieldSchemas.js';
 import { createNoticeRowSchema } from './noticeRowSchema.js';
 
 const REQUIRED_FIELDS = ['kind', 'severity', 'summary'];
+/** Editors' own columns. Any other unknown field is refused: it may be a misspelt end date or filter. */
+const ANNOTATION_FIELD = /^(comment|note|remark)s?$/;
 
 /** Zone, date and kind identify a notice. */
 export const getNoticeKey = (notice) => `${notice.zone_id}/${notice.effective_date}/${notice.kind}`;
 
-/** An empty cell means "not given", so that the template's value applies. */
-const omitBlankFields = (fields) =>
+const isBlank = (value) => value === null || (typeof value === 'string' && !value.trim());
+
+/** A blank field means "not given", so that the template's value applies. */
+const selectGivenFields = (fields) =>
   Object.fromEntries(
-    Object.entries(fields ?? {}).filter(
-      ([, value]) => value !== null && !(typeof value === 'string' && !value.trim()),
-    ),
+    Object.entries(fields ?? {}).filter(([name, value]) => !isBlank(value) && !ANNOTATION_FIELD.test(name)),
   );
 
 function* checkRow(row, zone, template) {
@@ -60,7 +62,7 @@ export function resolveNotices(entries, { zonesBySlug, templatesById, dateOrder 
   const problems = [];
   for (const { file, record, fields } of entries) {
     const addProblem = (field, message) => problems.push({ file, record, field, message });
-    const { data: row, error } = rowSchema.safeParse(omitBlankFields(fields), PARSE_OPTIONS);
+    const { data: row, error } = rowSchema.safeParse(selectGivenFields(fields), PARSE_OPTIONS);
     error?.issues.forEach((issue) => addProblem(issue.path.join('.'), issue.message));
     if (error) continue;
 
