@@ -14,11 +14,11 @@ notice_templates:
     severity: ban
     time_window: 06:00–22:00
     vehicle_filters:
-      - { fuel_in: [diesel], gross_weight_t_gt: 3.5, euro_standard_lt: 4 }
+      - { fuel_in: [diesel], gross_weight_t_gt: 3.5, euro_standard_lt: 5 }
       - { fuel_in: [petrol], gross_weight_t_gt: 3.5, euro_standard_lt: 3 }
-      - { fuel_in: [diesel], euro_standard_lt: 3 }
+      - { fuel_in: [diesel], euro_standard_lt: 4 }
       - { fuel_in: [petrol], euro_standard_lt: 2 }
-    summary: Smog alert. Only vehicles with a Stick'AIR or Crit'Air vignette of class 0 to 4 may drive in the centre.
+    summary: Smog alert. Only vehicles with a Stick'AIR or Crit'Air vignette of class 0 to 3 may drive in the centre.
 
 zones:
   - slug: ch-geneva

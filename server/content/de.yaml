@@ -5,8 +5,8 @@ credential_schemes:
   - id: de-green-badge
     name: Green Umweltplakette
     kind: badge
-    purchase_url: https://www.berlin.de/labo/mobilitaet/kfz-zulassung/feinstaubplakette/
-    lead_time_days: 14
+    purchase_url: https://service.berlin.de/dienstleistung/121490/
+    lead_time_days: 21
 
 rule_sets:
   - id: de-umweltzone

@@ -33,17 +33,17 @@ rule_sets:
           }
       penalty_summary: Fine of DKK 12,500 for trucks and buses, and DKK 1,500 for vans and cars.
       source_url: https://miljoezoner.dk/en/
+      evidence: source_opened
     rules:
-      - id: commercial
+      - id: heavy
         vehicle_classes: [truck, bus, coach, van]
-        vehicle_filters: [{ fuel_in: [diesel], euro_standard_lt: 6 }]
+        vehicle_filters: [{ fuel_in: [diesel], gross_weight_t_gt: 3.5, euro_standard_lt: 6 }]
         requires_manual_check: true
-        text_summary: Diesel trucks, buses and vans older than Euro 6 may enter only with a particulate filter.
-      - id: cars
-        vehicle_classes: [car]
+        text_summary: Diesels above 3.5 t that are older than Euro 6 may enter only with a particulate filter.
+      - id: light
         vehicle_filters: [{ fuel_in: [diesel], euro_standard_lt: 5 }]
         requires_manual_check: true
-        text_summary: Diesel cars older than Euro 5 may enter only with a particulate filter.
+        text_summary: Diesel cars and vans older than Euro 5 may enter only with a particulate filter.
     exemptions:
       - id: registration
         description: Danish plates and newer foreign vehicles need no registration. Older ones register by the day of entry.

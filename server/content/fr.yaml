@@ -350,7 +350,8 @@ zones:
     name: Nice ZFE
     type: city
     authority: Métropole Nice Côte d'Azur
-    source_url: https://www.nicecotedazur.org/
+    source_url: https://www.nicecotedazur.org/environnement/
+    evidence: source_opened
     rule_sets:
       - fr-zfe
       - id: fr-critair-3-or-better
@@ -383,7 +384,9 @@ zones:
       - fr-zfe
       - id: fr-any-critair
         vehicle_classes: [truck, van]
-    credential_vehicle_filters: [{ class_in: [truck, van] }]
+      - id: fr-limit-unconfirmed
+        vehicle_classes: [truck, van]
+        valid_from: 2027-01-01
 
   - slug: fr-bordeaux
     name: Bordeaux ZFE
@@ -423,8 +426,9 @@ zones:
     type: municipal
     authority: Métropole Européenne de Lille
     source_url: https://www.lillemetropole.fr/
+    evidence: source_opened
     has_daily_notices: true
-    rule_sets: [fr-zfe, fr-critair-3-or-better, fr-limit-unconfirmed]
+    rule_sets: [fr-zfe, fr-any-critair, fr-limit-unconfirmed]
 
   - slug: fr-nancy
     name: Nancy ZFE

@@ -20,7 +20,6 @@ rule_sets:
       has_daily_notices: true
     rules:
       - id: winter-diesel
-        vehicle_classes: [truck, van, car]
         vehicle_filters: [{ fuel_in: [diesel] }]
         min_euro_standard: 5
         active_months: [10, 11, 12, 1, 2, 3]
@@ -127,6 +126,7 @@ zones:
     type: municipal
     authority: Città di Torino
     source_url: https://www.comune.torino.it/
+    evidence: source_opened
     rule_sets: [it-city, it-po-valley]
 
   - slug: it-bologna

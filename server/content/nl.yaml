@@ -10,7 +10,7 @@ credential_schemes:
   - id: nl-maasvlakte
     name: Maasvlakte registration
     kind: registration
-    purchase_url: https://www.rotterdam.nl/milieuzone-stad-rotterdam
+    purchase_url: https://www.rotterdam.nl/loket/vehicle-registration-exemptions-maasvlakte/
 
 rule_sets:
   - id: nl-milieuzone
@@ -180,7 +180,8 @@ zones:
     type: municipal
     authority: Gemeente Rotterdam
     rule_sets: [nl-milieuzone]
-    source_url: https://www.rotterdam.nl/milieuzone-stad-rotterdam
+    source_url: https://www.rotterdam.nl/loket/vehicle-registration-exemptions-maasvlakte/
+    penalty_summary: Fine of up to €2,250 for a company whose foreign truck is not registered.
     required_credential: registration
     credential_scheme_ids: [nl-maasvlakte]
     credential_vehicle_filters:
