@@ -29,7 +29,7 @@ export const isValidPlate = (plate) => VALID_PLATE_PATTERN.test(plate);
 const toSearchKey = (text) =>
   normalizePlate(text)
     .normalize('NFD')
-    .replace(/[-\u0300-\u036F]/g, '');
+    .replace(/-|[\u0300-\u036F]/g, '');
 
 /** Returns the vehicles whose plate contains `query`, ignoring case, accents and separators. */
 export const filterVehiclesByPlate = (vehicles, query) => {

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import { sortVehiclesByPlate } from './plate.js';
+import { splitIntoWords } from './textSearch.js';
 import { findMonth } from './vehicleCsv/parseDate.js';
-import { splitTerms, toWords } from './vehicleCsv/terms.js';
+import { splitTerms } from './vehicleCsv/terms.js';
 import { VOCABULARIES } from './vehicleCsv/vocabulary/index.js';
 import { VEHICLE_FIELDS } from './vehicleFields.js';
 import { toKilograms } from './weight.js';
@@ -12,7 +13,7 @@ const NUMBER_LIKE_PATTERN = /^([\d-]+(E-?\d+)?|\d+-?[AP]M?|TRUE|FALSE)$/;
 
 /** Whether a spreadsheet would turn `plate` into a number, date or time: 012345, 12E34, 1-DEC-20. */
 const isConvertedBySpreadsheets = (plate) => {
-  const words = toWords(plate.replace(/\d/g, ' '));
+  const words = splitIntoWords(plate.replace(/\d/g, ' '));
   return (
     NUMBER_LIKE_PATTERN.test(plate) || (words.length === 1 && words[0].length >= 3 && findMonth(words[0]))
   );

@@ -2,9 +2,6 @@ import { getFreeSlotCount, VEHICLE_FIELDS } from './vehicleFields.js';
 
 const EMPTY_OPTIONAL_FIELDS = { first_registered_on: null, plate_country: null, engine_fuel: null };
 
-/** The actions of the rows that are not saved although the user may expect them to be. */
-export const PROBLEM_ACTIONS = ['invalid', 'over_limit'];
-
 const SKIP_CODES = ['trailer_skipped', 'plate_repeated'];
 
 /**

@@ -1,7 +1,8 @@
+import { LANGUAGES } from '../languages.js';
+import { splitIntoWords } from '../textSearch.js';
 import { VEHICLE_FIELDS } from '../vehicleFields.js';
 import { getWeightUnit } from '../weight.js';
-import { createTermIndex, toTermKey, toWords } from './terms.js';
-import { LANGUAGES } from './vocabulary/index.js';
+import { createTermIndex, toTermKey } from './terms.js';
 
 const MAX_TITLE_LENGTH = 120;
 const specificHeaders = createTermIndex((vocabulary) => vocabulary.headers);
@@ -13,7 +14,7 @@ const HINT_WORD_PATTERN = /^(in|en|w|optional|required|dd|tt|jj|zz|mm|ll|yy|yyyy
 const TITLE_SEPARATOR_PATTERN = /[()[\]/:\n]| - /;
 const FIELD_CODE_PATTERN = /^([A-Z](?:\.\d)?) (?=\S{3})/;
 
-const splitTitle = (title) => toWords(title.replace(/([a-z])([A-Z])/g, '$1 $2'));
+const splitTitle = (title) => splitIntoWords(title.replace(/([a-z])([A-Z])/g, '$1 $2'));
 const toTitleKey = (title) =>
   splitTitle(title)
     .filter((word) => !HINT_WORD_PATTERN.test(word) && !getWeightUnit(word))

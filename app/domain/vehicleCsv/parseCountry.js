@@ -1,6 +1,6 @@
 import countries from 'i18n-iso-countries';
+import { LANGUAGES } from '../languages.js';
 import { toTermKey } from './terms.js';
-import { LANGUAGES } from './vocabulary/index.js';
 
 /** The distinguishing signs on plates, where they differ from both ISO 3166 codes. */
 const COUNTRY_BY_PLATE_SIGN = {

@@ -1,5 +1,6 @@
+import { splitIntoWords } from '../textSearch.js';
 import { isValidRegistrationDate } from '../vehicleFields.js';
-import { splitTerms, toTermKey, toWords } from './terms.js';
+import { splitTerms, toTermKey } from './terms.js';
 import { VOCABULARIES } from './vocabulary/index.js';
 
 const TIME_SUFFIX_PATTERN = /[T, ]+\d{1,2}:\d{2}[\d:.]*\s?([AP]M|Z|UTC|[+-][\d:]+)?$/i;
@@ -63,7 +64,7 @@ const readDateParts = (text, dateOrder) => {
   const yearLast = matchYearLast(text);
   if (yearLast) return readYearLast(yearLast, dateOrder);
   const named = NAMED_MONTH_PATTERN.exec(
-    toWords(text)
+    splitIntoWords(text)
       .filter((word) => word !== 'de')
       .join(' '),
   );

@@ -1,6 +1,8 @@
-// Parsers of the cells that hold a term. Each returns a ParseResult whose error is `value_unknown`.
+import { splitIntoWords } from '../textSearch.js';
 import { ENGINE_FUELS } from '../vehicleFields.js';
-import { createTermIndex, toTermKey, toWords } from './terms.js';
+import { createTermIndex, toTermKey } from './terms.js';
+
+// Parsers of the cells that hold a term. Each returns a ParseResult whose error is `value_unknown`.
 
 const classes = createTermIndex((vocabulary) => vocabulary.classes);
 const fuels = createTermIndex((vocabulary) => vocabulary.fuels);
@@ -19,7 +21,7 @@ export const parseClass = (text, language) => {
   if (wholeValue) return { value: wholeValue };
 
   // A class may be followed by a body type ("Lkw Koffer"), except a car: a "car carrier" is a truck.
-  const [firstValue, ...otherValues] = toWords(text).map((word) => classes.findValue(word, language));
+  const [firstValue, ...otherValues] = splitIntoWords(text).map((word) => classes.findValue(word, language));
   const isCertain = firstValue !== 'car' && otherValues.every((value) => !value || value === firstValue);
   return toResult(isCertain ? firstValue : undefined);
 };
@@ -50,7 +52,7 @@ export const parseFuel = (text, language) => {
   if (engineFuel) return { value: { fuel: 'hybrid', engine_fuel: engineFuel } };
   if (fuel) return { value: { fuel } };
 
-  const words = toWords(text.replace(/plug.?in/i, 'plugin'));
+  const words = splitIntoWords(text.replace(/plug.?in/i, 'plugin'));
   return toResult(combineFuels(new Set(words.map((word) => fuels.findValue(word, language)))));
 };
 
@@ -68,7 +70,7 @@ export const parseEuroStandard = (text) => {
     // A spreadsheet's number format ("6.0"), or a step of Euro 6 ("6.2").
     .replace(/(\d)[.,]0+$|(6)\.[1-4]$/, '$1$2');
   if (/^[-−]/.test(standardText)) return toResult(undefined);
-  const words = toWords(standardText).join(' ');
+  const words = splitIntoWords(standardText).join(' ');
   if (/^(euro )?eev( euro (5|v))?$/.test(words)) return { value: 5 };
   if (words === 'pre euro') return { value: 0 };
 

@@ -1,18 +1,9 @@
-import { LANGUAGES, VOCABULARIES } from './vocabulary/index.js';
-
-/** Splits `text` into lower-case words without accents or punctuation. "ä" and "ae" both become "a". */
-export const toWords = (text) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036F]/g, '')
-    .replace(/ł/g, 'l')
-    .replace(/ß/g, 'ss')
-    .replace(/([aou])e/g, '$1')
-    .match(/[\p{L}0-9]+/gu) ?? [];
+import { LANGUAGES } from '../languages.js';
+import { splitIntoWords } from '../textSearch.js';
+import { VOCABULARIES } from './vocabulary/index.js';
 
 /** Returns the lookup key of `text`, which ignores case, accents, spaces and punctuation. */
-export const toTermKey = (text) => toWords(text).join('');
+export const toTermKey = (text) => splitIntoWords(text).join('');
 
 /** Splits a vocabulary's comma-separated list. */
 export const splitTerms = (termList) => termList.split(/,\s+/);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { sortVehiclesByPlate } from '../../../app/domain/plate.js';
-import { LANGUAGES } from '../../../app/domain/vehicleCsv/vocabulary/index.js';
+import { LANGUAGES } from '../../../app/domain/languages.js';
 import { formatVehicleCsv } from '../../../app/domain/vehicleExport.js';
 import {
   applyFuelRules,

@@ -16,4 +16,3 @@ import pl from './pl.js';
 import ro from './ro.js';
 
 export const VOCABULARIES = { en, de, fr, es, it, nl, pl, ro, cs };
-export const LANGUAGES = Object.keys(VOCABULARIES);

@@ -1,0 +1,65 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import DateField from '../../components/DateField.jsx';
+import FormField from '../../components/FormField.jsx';
+import FormTextField from '../../components/FormTextField.jsx';
+import Row from '../../components/Row.jsx';
+import { isValidPeriod } from '../../domain/credentialRecords.js';
+import CredentialTypeField from './CredentialTypeField.jsx';
+
+const MAX_LABEL_LENGTH = 200;
+
+const CredentialFields = ({ control }) => {
+  const { t } = useTranslation();
+  const validFrom = useWatch({ control, name: 'valid_from' });
+  const validatePeriod = (validTo, values) =>
+    isValidPeriod(values.valid_from, validTo) || t('credentials.error.period');
+
+  return (
+    <>
+      <FormField
+        component={CredentialTypeField}
+        control={control}
+        name="type"
+        rules={{ required: t('credentials.error.type') }}
+      />
+      <Row align="flex-start" canWrap>
+        <FormField
+          component={DateField}
+          control={control}
+          name="valid_from"
+          rules={{ deps: 'valid_to' }}
+          label={t('credentials.validFrom')}
+          style={styles.date}
+        />
+        <FormField
+          component={DateField}
+          control={control}
+          name="valid_to"
+          rules={{ validate: validatePeriod }}
+          label={t('credentials.validTo')}
+          placeholder={t('credentials.state.noExpiry')}
+          hint={t('credentials.validToHint')}
+          minDate={validFrom}
+          isClearable
+          style={styles.date}
+        />
+      </Row>
+      <FormTextField
+        control={control}
+        name="label"
+        label={t('credentials.label')}
+        placeholder={t('vehicles.form.optional')}
+        maxLength={MAX_LABEL_LENGTH}
+        enterKeyHint="done"
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  date: { flexGrow: 1, flexBasis: 200 },
+});
+
+export default CredentialFields;

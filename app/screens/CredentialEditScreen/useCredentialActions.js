@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../context/FeedbackContext.jsx';
+import { isCredentialHeld } from '../../domain/credentialRecords.js';
+import { useEditRunner } from '../../hooks/useEditRunner.js';
+import { useEdits } from '../../hooks/useEdits.js';
+import { useVerdictLookup } from '../../hooks/useVerdictLookup.js';
+
+/** Saving and deleting. Each action resolves to whether it was done, and shows its own toast. */
+export const useCredentialActions = () => {
+  const { t } = useTranslation();
+  const { saveRecord, saveRecords, deleteRecord, createId } = useEdits();
+  const { getVehicleCredentials } = useVerdictLookup();
+  const { askConfirmation } = useFeedback();
+  const runEdit = useEditRunner();
+
+  const updateCredential = (credential) =>
+    runEdit(() => saveRecord('credentials', credential), t('credentials.saved'));
+
+  /** A vehicle that already holds the credential for the whole period gets no duplicate. */
+  const addCredential = (fields, vehicles) => {
+    const records = vehicles
+      .filter(({ id }) => !isCredentialHeld(getVehicleCredentials(id), fields))
+      .map(({ id }) => ({ ...fields, id: createId(), vehicle_id: id }));
+    const message =
+      records.length > 0 ? t('credentials.added', { count: records.length }) : t('credentials.alreadyHeld');
+    return runEdit(() => saveRecords('credentials', records), message);
+  };
+
+  const deleteCredential = async (credentialId) => {
+    const isConfirmed = await askConfirmation({
+      icon: 'trash-outline',
+      title: t('credentials.delete.title'),
+      message: t('credentials.delete.message'),
+      confirmTitle: t('common.delete'),
+      isDestructive: true,
+    });
+    return (
+      isConfirmed && runEdit(() => deleteRecord('credentials', credentialId), t('credentials.delete.done'))
+    );
+  };
+
+  return { updateCredential, addCredential, deleteCredential };
+};

@@ -1,0 +1,27 @@
+import { useRef } from 'react';
+import { spacing } from '../../constants/theme.js';
+
+/**
+ * Scrolls a form to one of its fields, and to `focusField` once it is laid out. Select and date fields
+ * cannot take the keyboard focus, which is what scrolls a text input into view.
+ */
+export const useFieldScroll = (focusField) => {
+  const scrollRef = useRef(null);
+  const offsetsByField = useRef({});
+
+  const scrollToField = (field) =>
+    scrollRef.current?.scrollTo({ y: Math.max(0, offsetsByField.current[field] - spacing.lg) });
+
+  const recordOffset = (fields, offset) => {
+    const isFirstLayout = !(fields[0] in offsetsByField.current);
+    for (const field of fields) offsetsByField.current[field] = offset;
+    if (isFirstLayout && fields.includes(focusField)) scrollToField(focusField);
+  };
+
+  const scrollToFirstError = (errors) => {
+    const offsets = offsetsByField.current;
+    scrollToField(Object.keys(errors).sort((first, second) => offsets[first] - offsets[second])[0]);
+  };
+
+  return { scrollRef, recordOffset, scrollToFirstError };
+};
