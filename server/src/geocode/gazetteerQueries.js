@@ -3,6 +3,10 @@ import { listTypoVariants } from './typoVariants.js';
 
 const MIN_COMPLETION_LENGTH = 3;
 const MIN_CORRECTION_LENGTH = 4;
+// The name of a smaller locality may be a typo for a larger one.
+const MIN_CORRECTION_POPULATION = 5000;
+// Fields have several whole spans only through filler words and district numbers.
+const MAX_INEXACT_SPAN_COUNT = 2;
 
 /**
  * A locality that a span of the query names.
@@ -57,15 +61,13 @@ export async function findNameMatches(pool, spans, country) {
   if (spans.length === 0) return [];
   const matches = await findExactMatches(pool, spans);
   const finalSpans = spans.filter(
-    ({ isFinal, isWhole, field }) =>
-      isFinal && isWhole && (!field.isStreet || (!field.hasStreetWord && !field.after)),
+    ({ isFinal, isWhole, field }) => isFinal && isWhole && !field.hasStreetWord,
   );
-  for (const span of finalSpans.slice(0, 2)) {
+  const isSpelledRight = matches.some(
+    ({ span, locality }) => finalSpans.includes(span) && locality.population >= MIN_CORRECTION_POPULATION,
+  );
+  for (const span of finalSpans.slice(0, MAX_INEXACT_SPAN_COUNT)) {
     matches.push(...(await findCompletions(pool, span, country)));
-    const isSpelledRight = matches.some(
-      (match) =>
-        match.kind === 'exact' && finalSpans.includes(match.span) && match.locality.population >= 5000,
-    );
     if (!isSpelledRight) matches.push(...(await findCorrections(pool, span)));
   }
   return matches.filter(({ locality }) => !country || locality.country === country);

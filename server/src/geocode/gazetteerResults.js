@@ -24,7 +24,7 @@ function formatPostcodeLabel({ search_key: code, country }, town) {
 
 function formatLocalityLabel({ name, town, region }) {
   const context = town ?? region;
-  return context && !name.startsWith(context) ? `${name}, ${context}` : name;
+  return context && !name.startsWith(context) && context !== `Greater ${name}` ? `${name}, ${context}` : name;
 }
 
 /** Turns a ranked candidate into an API result, using the smaller circle of its postcode and its locality. */

@@ -25,12 +25,12 @@ export async function geocode(pool, text) {
   const spans = listNameSpans(query);
   const matches = await findNameMatches(pool, spans, query.country);
   const postcodes = await findPostcodes(pool, query.postcodes, query.country);
-  const candidates = rankCandidates(matches, { spans, postcodes, countryHints: query.countryHints });
+  const candidates = rankCandidates(matches, { query, spans, postcodes });
   const streetResults = await searchStreets(pool, {
     query,
     nameSpans: spans,
     locality: candidates[0]?.locality,
   });
-  const gazetteerResults = candidates.slice(0, 5 * MAX_RESULT_COUNT).map(createGazetteerResult);
+  const gazetteerResults = candidates.map(createGazetteerResult);
   return removeDuplicates([...streetResults, ...gazetteerResults]).slice(0, MAX_RESULT_COUNT);
 }

@@ -1,5 +1,5 @@
 import { CONNECTORS, createCompactKey, createLocalityKey } from './searchKeys.js';
-import { describeStreetWord, FILLER_WORDS, NAME_MODIFIERS } from './vocabulary.js';
+import { FILLER_WORDS, NAME_MODIFIERS } from './vocabulary.js';
 
 /**
  * Consecutive words of one field that may name a locality.
@@ -9,6 +9,7 @@ import { describeStreetWord, FILLER_WORDS, NAME_MODIFIERS } from './vocabulary.j
  * @property {string[]} keys
  * @property {boolean} isWhole Covers its field, apart from filler words.
  * @property {boolean} isAtEdge Starts or ends its field, apart from filler words.
+ * @property {boolean} startsField
  * @property {boolean} isFinal Lies in the last field that can name a town.
  * @property {boolean} isBeforeAddress A street and another name follow, so it is probably an addressee.
  */
@@ -27,16 +28,19 @@ function isFiller(token, field) {
   return isLast && /^\p{Lu}{2}$/u.test(token.text);
 }
 
-/** Whether the words from `start` to `end` (exclusive) belong to the street name in their field. */
-function isInStreetName({ tokens, after, hasStreetWord, before }, start, end) {
-  if (!hasStreetWord) return false;
-  const streetWords = tokens.map((token) => describeStreetWord(getWord(token)));
-  if (streetWords.slice(end).some((word) => word?.isTrailing)) return true;
+/** "London Road" is a street; "Düsseldorf Königsallee" and "67433 Neustadt an der Weinstraße" start with a town. */
+function startsStreetName({ tokens, streetWords, before }, end) {
+  if (streetWords[end]?.isCompound) return false;
+  if (before?.postcode && CONNECTORS.has(getWord(tokens[end]))) return false;
+  return streetWords.slice(end).some((word) => word?.isTrailing);
+}
+
+/** Without a separator, a town can only follow a complete street name and end the field: "Via Roma Milano". */
+function continuesStreetName({ tokens, streetWords, before, after }, start, end) {
   const index = streetWords.slice(0, start).findLastIndex(Boolean);
   if (index < 0) return false;
-  // Without a separator the town can only follow a complete street name: "Via Roma Milano".
-  const isStreetComplete =
-    index < start - 1 || (streetWords[index].isTrailing && index > 0) || !streetWords[index].isLeading;
+  const { isLeading, isTrailing } = streetWords[index];
+  const isStreetComplete = index < start - 1 || !isLeading || (isTrailing && index > 0);
   const precedesHouseNumber = after && !after.postcode && !before;
   return (
     !isStreetComplete ||
@@ -53,18 +57,27 @@ function createSpan(field, start, end) {
   const startsField = areFillers(field.tokens.slice(0, start));
   const endsField = areFillers(field.tokens.slice(end));
   const keys = [...new Set([createLocalityKey(words), createCompactKey(words)])];
-  return { field, tokens, keys, isWhole: startsField && endsField, isAtEdge: startsField || endsField };
+  return {
+    field,
+    tokens,
+    keys,
+    startsField,
+    isWhole: startsField && endsField,
+    isAtEdge: startsField || endsField,
+  };
 }
 
 function listFieldSpans(field) {
   const spans = [];
   for (let start = 0; start < field.tokens.length; start += 1) {
-    if (NAME_MODIFIERS.has(getWord(field.tokens[start - 1])) && !field.hasStreetWord && !field.before)
-      continue;
+    const followsModifier = NAME_MODIFIERS.has(getWord(field.tokens[start - 1]));
+    // In "Pinstone St Sheffield", St is no saint.
+    if (followsModifier && start === 1) continue;
     for (let end = start + 1; end <= Math.min(field.tokens.length, start + MAX_SPAN_WORD_COUNT); end += 1) {
       const isOnlyFiller =
         end === start + 1 && field.tokens.length > 1 && isFiller(field.tokens[start], field);
-      if (!isOnlyFiller && !isInStreetName(field, start, end)) spans.push(createSpan(field, start, end));
+      const isInStreetName = startsStreetName(field, end) || continuesStreetName(field, start, end);
+      if (!isOnlyFiller && !isInStreetName) spans.push(createSpan(field, start, end));
     }
   }
   // Numbered districts: "Paris 15e", "Lyon 3".
@@ -96,8 +109,7 @@ export function listNameSpans({ fields }) {
     const isBeforeAddress = fields
       .slice(index + 1, fields.indexOf(finalField))
       .some(({ isStreet }) => isStreet);
-    const isFinal =
-      field === finalField || (field === namedFields.at(-1) && field.hasStreetWord && finalField.isStreet);
+    const isFinal = field === finalField;
     return listFieldSpans(field).map((span) => ({ ...span, isFinal, isBeforeAddress }));
   });
 }

@@ -1,7 +1,12 @@
 import { CITY_STATES, findCountryByCode, findCountryByName } from './countries.js';
 import { CONNECTORS } from './searchKeys.js';
 import { tokenize } from './tokenize.js';
-import { describeStreetWord, LEGAL_FORM_PATTERN } from './vocabulary.js';
+import {
+  describeStreetWord,
+  GERMAN_STREET_OPENERS,
+  LEGAL_FORM_PATTERN,
+  REGION_PREFIXES,
+} from './vocabulary.js';
 
 /**
  * A run of words between separators and numbers: a street name, a town, a company.
@@ -9,6 +14,7 @@ import { describeStreetWord, LEGAL_FORM_PATTERN } from './vocabulary.js';
  * @property {import('./tokenize.js').Token[]} tokens
  * @property {import('./tokenize.js').Token} [before] The number or postcode in front, in the same segment.
  * @property {import('./tokenize.js').Token} [after] The number or postcode behind, in the same segment.
+ * @property {Array<object | null>} streetWords `describeStreetWord` of each token.
  * @property {boolean} hasStreetWord
  * @property {boolean} isStreet Has a street word or stands beside a house number.
  */
@@ -18,7 +24,7 @@ const CONTACT_PATTERN =
   /\S+@\S+|(?:https?:\/\/|www\.)\S+|(?:\b(?:tel|fax|phone|telefon)\b\.?:?\s*\+?|\+)\d[\d ()/.-]{6,}/gi;
 const POST_BOX_PATTERN =
   /\b(?:postfach|postbus|p\.? ?o\.? box|bp|cs|tsa)\s?\d[\d ]{0,6}?(?=\s*(?:[,;\r\n]|$|\s\d{4,5}\s\p{L}))/giu;
-const MAX_TOKEN_COUNT = 40;
+const MAX_TOKEN_COUNT = 32;
 const MAX_COUNTRY_WORD_COUNT = 4;
 
 const getWords = (tokens) => tokens.flatMap(({ words }) => words);
@@ -43,16 +49,15 @@ function splitSegments(text) {
   return segments.map((tokens) => tokens.slice(-MAX_TOKEN_COUNT));
 }
 
-/** Finds a country name at the end of a segment, but not in "Rue de France" or "Hoek van Holland". */
+/** Finds a country name at the end of a segment, but not in "Rue de France" or "Zuid-Holland". */
 function findTrailingCountry(tokens) {
   for (let start = Math.max(0, tokens.length - MAX_COUNTRY_WORD_COUNT); start < tokens.length; start += 1) {
     const country = findCountryByName(getWords(tokens.slice(start)));
     const previousWord = tokens[start - 1]?.words[0];
     const isPartOfName =
-      previousWord &&
-      (CONNECTORS.has(previousWord) ||
-        /^(van|noord|zuid|north|south|west|east)$/.test(previousWord) ||
-        describeStreetWord(previousWord)?.isLeading);
+      CONNECTORS.has(previousWord) ||
+      REGION_PREFIXES.has(previousWord) ||
+      describeStreetWord(previousWord ?? '')?.isLeading;
     if (country && !isPartOfName) return { country, start };
   }
   return null;
@@ -80,21 +85,25 @@ function splitFields(segment) {
     fields.at(-1).after = segment[index + 1];
   });
   return fields.map((field, index) => {
-    const hasStreetWord = getWords(field.tokens).some(describeStreetWord);
+    const streetWords = field.tokens.map(({ words }) => describeStreetWord(words[0]));
+    const hasStreetWord = streetWords.some(Boolean);
     const hasOwnNumber = index === 0 && isHouseNumber(field.before);
     const isBesideNumber = hasOwnNumber || (isHouseNumber(field.after) && !field.before?.postcode);
-    return { ...field, hasStreetWord, isStreet: hasStreetWord || isBesideNumber };
+    return { ...field, streetWords, hasStreetWord, isStreet: hasStreetWord || isBesideNumber };
   });
+}
+
+function listStreetCountries({ tokens, streetWords, isStreet }) {
+  if (isStreet && GERMAN_STREET_OPENERS.has(tokens[0].words[0])) return ['DE', 'AT', 'CH'];
+  return streetWords.flatMap((word) => word?.countries ?? []);
 }
 
 /** A long number that is the only number beside a street name is a house number: "1600 Main Street". */
 function listPostcodes(segments, fields) {
+  const isOnlyNumber = (token, { before, after }) => (before ?? after) === token && !(before && after);
   const isStreetNumber = (token) =>
     /^\d+$/.test(token.text) &&
-    fields.some(
-      ({ hasStreetWord, before, after }) =>
-        hasStreetWord && (before === token ? !after : after === token && !before),
-    ) &&
+    fields.some((field) => field.hasStreetWord && isOnlyNumber(token, field)) &&
     !fields.some(({ hasStreetWord, before }) => !hasStreetWord && before === token);
   return segments
     .flat()
@@ -116,9 +125,7 @@ export function parseQuery(text) {
   const segments = allSegments.filter((tokens) => tokens.length > 0);
   const fields = segments.flatMap(splitFields);
   const postcodes = listPostcodes(segments, fields);
-  const streetCountries = getWords(segments.flat()).flatMap(
-    (word) => describeStreetWord(word)?.countries ?? [],
-  );
+  const streetCountries = fields.flatMap(listStreetCountries);
   const postcodeCountries = postcodes.flatMap(
     ({ countries, isAmbiguous }) => (!isAmbiguous && countries) || [],
   );

@@ -1,129 +1,96 @@
 import { getDistance } from './distance.js';
-import { createLocalityKey, splitWords } from './searchKeys.js';
+import { doSpansOverlap, getMagnitude, scoreMatch } from './scoreMatch.js';
+import { splitWords } from './searchKeys.js';
 
-// Scores are on the scale of log10(population): one point outweighs ten times the inhabitants.
-const KIND_SCORES = { exact: 0, completion: -3, correction: -3.2 };
-const SCORES = {
-  alternateName: -0.6,
-  district: -0.7,
-  partOfField: -2,
-  besideHouseNumber: -1.5,
-  finalField: 1,
-  countryHint: 1,
-  region: 3,
-  postcode: 6,
-  postcodeGroup: 3.5,
-  insideNamedTown: 0.5,
-  postcodeAlone: 5,
-};
-// A name with other words around it ("Berlin Hauptbahnhof") needs this population or other evidence.
-const MIN_PARTIAL_MATCH_POPULATION = 15_000;
-const POSTCODE_TOLERANCE_M = 5000;
+// A postcode alone ranks like a town of about 15,000 inhabitants that ends the query.
+const POSTCODE_SCORE = 5;
+const COUNTRY_HINT_SCORE = 1;
+const NAMED_PART_SCORE = 0.5;
 const NEIGHBOUR_TOLERANCE_M = 10_000;
 const MAX_SCORE_GAP = 3.5;
+// Candidates are compared pairwise, and a text of common names has thousands.
+const MAX_ENCLOSING_TOWN_COUNT = 8;
+const MAX_CANDIDATE_COUNT = 40;
 
-const getMagnitude = ({ population }) => Math.log10(Math.max(population, 300));
-const doSpansOverlap = (first, second) => first.tokens.some((token) => second.tokens.includes(token));
+const compareScores = (first, second) => second.score - first.score;
 
-/** The typed postcode that lies at the locality; failing that, a postcode group that does. */
-function findAgreeingPostcode(locality, postcodes) {
-  const agreeing = postcodes.filter(
-    (postcode) =>
-      postcode.country === locality.country &&
-      getDistance(postcode, locality) <= postcode.radius_m + locality.radius_m + POSTCODE_TOLERANCE_M,
-  );
-  return agreeing.find(({ precision }) => precision !== 'group') ?? agreeing[0];
-}
+const selectBest = (candidates, count) =>
+  candidates
+    .filter(({ isPlausible }) => isPlausible)
+    .sort(compareScores)
+    .slice(0, count);
 
-function isRegionNamed({ locality, span }, spans) {
-  const otherSpans = spans.filter((other) => !doSpansOverlap(span, other));
-  if (!locality.region || otherSpans.length === 0) return false;
-  const regionKey = createLocalityKey(splitWords(locality.region));
-  return otherSpans.some(({ keys }) => keys.includes(regionKey));
-}
-
-function isPlausibleAlone({ locality, span, kind }) {
-  if (span.isBeforeAddress) return false;
-  const isLarge = locality.population >= MIN_PARTIAL_MATCH_POPULATION;
-  if (span.isWhole) return !span.field.isStreet || isLarge || (!span.field.after && !span.field.before);
-  const isNotable = isLarge && (locality.is_primary || locality.population >= 100_000);
-  return kind === 'exact' && span.isFinal && span.isAtEdge && isNotable;
-}
-
-function scoreMatch(match, { spans, postcodes, countryHints }) {
-  const { locality, span, kind } = match;
-  const postcode = findAgreeingPostcode(locality, postcodes);
-  const hasRegion = isRegionNamed(match, spans);
-  const hasPostcode = Boolean(postcode) && !span.isBeforeAddress;
-  const terms = {
-    alternateName: !locality.is_primary,
-    district: locality.town,
-    partOfField: !span.isWhole,
-    besideHouseNumber: span.field.isStreet && !span.field.hasStreetWord,
-    finalField: span.isFinal,
-    countryHint: countryHints.has(locality.country),
-    region: hasRegion,
-    postcode: hasPostcode && postcode.precision !== 'group',
-    postcodeGroup: hasPostcode && postcode.precision === 'group',
-  };
-  const score = Object.keys(terms).reduce(
-    (sum, term) => sum + (terms[term] ? SCORES[term] : 0),
-    getMagnitude(locality) + KIND_SCORES[kind],
-  );
-  const isPlausible = isPlausibleAlone(match) || ((hasPostcode || hasRegion) && span.isAtEdge);
-  return { ...match, score, isPlausible, postcode: postcode?.precision === 'group' ? undefined : postcode };
-}
-
-/** Whether `part` and `town` together explain the text around `part`: "Kreuzberg, Berlin", "Berlin-Mitte". */
+/** Whether the query names `part` as a part of `town`: "Kreuzberg, Berlin", "Berlin-Mitte". */
 function isNamedPartOf(part, town) {
   if (part.kind !== 'exact' || town.kind !== 'exact' || doSpansOverlap(part.span, town.span)) return false;
-  if (part.span.isBeforeAddress || (part.span.field.isStreet && !part.span.field.before?.postcode))
-    return false;
-  const fillsField =
-    part.span.isWhole || (part.span.field === town.span.field && part.span.isAtEdge && town.span.isAtEdge);
-  // A postcode that contradicts the part outweighs it.
-  if (
-    !fillsField ||
-    part.locality.population >= town.locality.population ||
-    (town.postcode && !part.postcode)
-  )
-    return false;
+  const { field, isWhole, isAtEdge, isBeforeAddress } = part.span;
+  if (isBeforeAddress || (field.isStreet && !field.before?.postcode)) return false;
+  const fillsField = isWhole || (field === town.span.field && isAtEdge && town.span.isAtEdge);
+  const isContradicted = town.postcode && !part.postcode;
+  if (!fillsField || isContradicted || part.locality.population >= town.locality.population) return false;
   return getDistance(part.locality, town.locality) <= town.locality.radius_m + NEIGHBOUR_TOLERANCE_M;
 }
 
 function preferNamedParts(candidates) {
-  const towns = candidates.filter(({ isPlausible }) => isPlausible);
+  const towns = selectBest(candidates, MAX_ENCLOSING_TOWN_COUNT);
   return candidates.map((candidate) => {
     const townScores = towns.filter((town) => isNamedPartOf(candidate, town)).map(({ score }) => score);
     if (townScores.length === 0) return candidate;
-    const score = Math.max(
-      candidate.score,
-      Math.max(...townScores) + SCORES.insideNamedTown + getMagnitude(candidate.locality) / 100,
-    );
-    return { ...candidate, score, isPlausible: true };
+    const partScore = Math.max(...townScores) + NAMED_PART_SCORE + getMagnitude(candidate.locality) / 100;
+    return { ...candidate, score: Math.max(candidate.score, partScore), isPlausible: true };
   });
 }
 
-function scorePostcodes({ postcodes, countryHints }) {
-  return postcodes
-    .filter(({ precision, typed }) => precision !== 'group' && !typed.isAmbiguous)
-    .map((postcode) => {
-      const hintScore = countryHints.has(postcode.country) ? SCORES.countryHint : 0;
-      return { postcode, score: SCORES.postcodeAlone + getMagnitude(postcode) / 20 + hintScore };
-    });
+/** "Frankfurt (Oder)" is not also Frankfurt am Main, unless the postcode says so. */
+function isInsideLongerName(candidate, candidates) {
+  const { tokens } = candidate.span;
+  return candidates.some(
+    ({ kind, span, postcode }) =>
+      kind === 'exact' &&
+      span.tokens.length > tokens.length &&
+      tokens.every((token) => span.tokens.includes(token)) &&
+      (postcode || !candidate.postcode),
+  );
 }
 
 /**
- * Ranks readings of the query, best first. Each has a `locality`, a `postcode` or both.
+ * Five digits are a postcode in a dozen countries, and the gazetteer lacks some codes of each. Beside a
+ * town that is not the postcode's own, a postcode counts only when its country is certain.
+ */
+function isPostcodePlausible(postcode, { query, postcodes }, countryHints) {
+  if (postcode.precision === 'group' || postcode.typed.isAmbiguous) return false;
+  if (query.country || countryHints.has(postcode.country)) return true;
+  const words = query.fields.flatMap(({ tokens }) => tokens.flatMap((token) => token.words));
+  if (words.every((word) => word.length <= 2) || words.includes(splitWords(postcode.town)[0])) return true;
+  const isOnlyCountry = postcodes.every(
+    ({ typed, country }) => typed !== postcode.typed || country === postcode.country,
+  );
+  return isOnlyCountry && countryHints.size === 0;
+}
+
+function scorePostcode(postcode, countryHints) {
+  const hintScore = countryHints.has(postcode.country) ? COUNTRY_HINT_SCORE : 0;
+  return { postcode, score: POSTCODE_SCORE + getMagnitude(postcode) / 20 + hintScore };
+}
+
+/**
+ * Ranks the readings of a query, best first. Each has a `locality`, a `postcode` or both.
  * @param {import('./gazetteerQueries.js').NameMatch[]} matches
- * @param {{ spans: object[], postcodes: object[], countryHints: Set<string> }} evidence
+ * @param {{ query: object, spans: object[], postcodes: object[] }} evidence
  */
 export function rankCandidates(matches, evidence) {
-  const named = preferNamedParts(matches.map((match) => scoreMatch(match, evidence))).filter(
-    ({ isPlausible }) => isPlausible,
-  );
-  const candidates = [...named, ...scorePostcodes(evidence)].sort(
-    (first, second) => second.score - first.score,
-  );
+  const scored = matches.map((match) => scoreMatch(match, evidence));
+  const named = selectBest(preferNamedParts(scored), MAX_CANDIDATE_COUNT);
+  const namedTowns = named.filter(({ kind, span }) => kind === 'exact' && span.isWhole && span.isFinal);
+  const countryHints = new Set([
+    ...evidence.query.countryHints,
+    ...namedTowns.map(({ locality }) => locality.country),
+  ]);
+  const candidates = [
+    ...named.filter((candidate) => !isInsideLongerName(candidate, named)),
+    ...evidence.postcodes
+      .filter((postcode) => isPostcodePlausible(postcode, evidence, countryHints))
+      .map((postcode) => scorePostcode(postcode, countryHints)),
+  ].sort(compareScores);
   return candidates.filter(({ score }) => score >= candidates[0].score - MAX_SCORE_GAP);
 }

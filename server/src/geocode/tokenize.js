@@ -7,7 +7,7 @@ import { createPostcodeKey, splitWords } from './searchKeys.js';
  * @property {string[]} words Folded; one entry for a word.
  * @property {boolean} isWord False for house numbers and postcodes.
  * @property {{ key: string, countries?: string[], isAmbiguous?: boolean }} [postcode] Set when the token
- *   may be a postcode. An ambiguous one ("A12", "10-120") counts only beside a matching town.
+ *   may be a postcode. An ambiguous one ("A12") counts only beside a matching town.
  */
 
 const END = String.raw`(?![\p{L}\d])`;
@@ -40,8 +40,8 @@ function parsePostcode(groups) {
   return {
     key: createPostcodeKey(groups[format]),
     countries: prefixCountry ? [prefixCountry] : FORMAT_COUNTRIES[format],
-    // One letter and digits is how roads are numbered.
-    isAmbiguous: format === 'outward' && /^[a-z]\d+$/i.test(groups.outward),
+    // Roads are numbered like this: A12, K2340.
+    isAmbiguous: /^[a-z]\d+$/i.test(groups.outward ?? '') || Boolean(groups.prefix && !prefixCountry),
   };
 }
 

@@ -50,7 +50,7 @@ const STREET_VOCABULARIES = [
 
 /**
  * Whether a folded word marks a street name.
- * @returns {{ isLeading: boolean, isTrailing: boolean, countries: string[] } | null}
+ * @returns {{ isLeading: boolean, isTrailing: boolean, isCompound: boolean, countries: string[] } | null}
  */
 export function describeStreetWord(word) {
   const isLeadingIn = ({ leading }) => leading.has(word);
@@ -63,9 +63,17 @@ export function describeStreetWord(word) {
   return {
     isLeading: vocabularies.some(isLeadingIn),
     isTrailing: vocabularies.some(isTrailingIn),
+    // A whole street name in one word: "Königsallee".
+    isCompound: vocabularies.every(
+      ({ leading, trailing, endings }) =>
+        !leading.has(word) && !trailing.has(word) && !endings.includes(word),
+    ),
     countries: vocabularies.flatMap(({ countries }) => countries),
   };
 }
+
+/** German street names often have no street word: "Am Bahnhof 1", "Zum Hafen 3". */
+export const GERMAN_STREET_OPENERS = createWordSet('am im zum zur auf an beim hinter');
 
 /** Legal forms that end a company name. */
 export const LEGAL_FORM_PATTERN =
@@ -78,3 +86,6 @@ export const FILLER_WORDS = createWordSet('cedex cx ot ortsteil arrondissement a
 export const NAME_MODIFIERS = createWordSet(
   'new neu nieuw nova novo nowa nowy alt bad gross klein ober unter san santa santo st saint',
 );
+
+/** Before a country's name these make it a region or a town: "Zuid-Holland", "Hoek van Holland". */
+export const REGION_PREFIXES = createWordSet('van noord zuid north south west east');
