@@ -52,9 +52,10 @@ export const getBoundsCamera = ([west, south, east, north], size) => {
  * @returns {Camera}
  */
 export const getFocusCamera = (focus, size, { top = 0, bottom = 0 } = {}) => {
+  const freeHeight = size.height - top - bottom;
   const freeSize = {
     width: Math.max(MIN_FOCUS_SIZE, size.width - 2 * FOCUS_INSET),
-    height: Math.max(MIN_FOCUS_SIZE, size.height - top - bottom - 2 * FOCUS_INSET),
+    height: Math.max(MIN_FOCUS_SIZE, freeHeight - 2 * FOCUS_INSET, 0.8 * freeHeight),
   };
   const camera = focus.bounds ? getBoundsCamera(focus.bounds, freeSize) : focus;
   const maxZoom = focus.bounds ? (focus.maxZoom ?? DEFAULT_FOCUS_MAX_ZOOM) : MAX_ZOOM;

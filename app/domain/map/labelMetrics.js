@@ -5,7 +5,8 @@ export const LABEL_KINDS = {
   city: { fontSize: 13, characterWidth: 7.8 },
   town: { fontSize: 12, characterWidth: 7 },
   district: { fontSize: 12, characterWidth: 7 },
-  road: { fontSize: 12, characterWidth: 7.6 },
+  // Deeper zooms have no roads far from the zones.
+  road: { fontSize: 12, characterWidth: 7.6, maxLevel: 9 },
 };
 
 const HORIZONTAL_PADDING_DP = 5;

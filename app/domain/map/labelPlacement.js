@@ -6,19 +6,28 @@ import { projectPoint } from './projection.js';
 const MAX_LABEL_COUNT = 60;
 const MARKER_CLEARANCE_DP = 16;
 
-const createBox = (x, y, { width, height }) => ({ x, y, halfWidth: width / 2, halfHeight: height / 2 });
+const createBox = (x, y, { width, height }) => ({
+  x,
+  y,
+  left: x - width / 2,
+  right: x + width / 2,
+  top: y - height / 2,
+  bottom: y + height / 2,
+});
 
-const findCollision = (box, boxes) =>
-  boxes.find(
-    (other) =>
-      Math.abs(box.x - other.x) < box.halfWidth + other.halfWidth &&
-      Math.abs(box.y - other.y) < box.halfHeight + other.halfHeight,
-  );
+const findCollision = ({ left, right, top, bottom }, boxes) => {
+  // The inner loop of label placement: an indexed loop avoids a function call per box.
+  for (let index = 0; index < boxes.length; index += 1) {
+    const box = boxes[index];
+    if (box.top < bottom && box.bottom > top && box.left < right && box.right > left) return box;
+  }
+  return null;
+};
 
 /** Positions below, right of, left of and above `marker`. */
 const getBoxesAround = (marker, size) => {
-  const distanceX = marker.halfWidth + size.width / 2 + 1;
-  const distanceY = marker.halfHeight + size.height / 2 + 1;
+  const distanceX = marker.right - marker.x + size.width / 2 + 1;
+  const distanceY = marker.bottom - marker.y + size.height / 2 + 1;
   return [
     createBox(marker.x, marker.y + distanceY, size),
     createBox(marker.x + distanceX, marker.y, size),

@@ -1,11 +1,11 @@
 import { getViewBounds, getZoomLevel } from './camera.js';
 import { placeLabels } from './labelPlacement.js';
 import { getMapShapes } from './mapShapes.js';
-import { getZoneMarkerSize, POINT_MARKER_SIZE } from './markerMetrics.js';
+import { POINT_MARKER_SIZE } from './markerMetrics.js';
 import { getZoneMarkers } from './zoneMarkers.js';
 
 // Features are prepared beyond the edge of the view, so that they are in place during the next pan.
-const SHAPE_MARGIN_DP = 200;
+const SHAPE_MARGIN_DP = 150;
 const MARKER_MARGIN_DP = 80;
 const LABEL_MARGIN_DP = 30;
 
@@ -32,12 +32,7 @@ export const getMapFeatures = ({
   const level = getZoomLevel(camera.zoom);
   const viewBounds = getViewBounds(camera, size, SHAPE_MARGIN_DP);
   const { polygons, line } = getMapShapes({ scene, linePath, level, viewBounds });
-  const zoneMarkers = getZoneMarkers(scene, level, getViewBounds(camera, size, MARKER_MARGIN_DP)).map(
-    (marker) => ({
-      ...marker,
-      size: getZoneMarkerSize(marker.status, marker.entries.length),
-    }),
-  );
+  const zoneMarkers = getZoneMarkers(scene, level, getViewBounds(camera, size, MARKER_MARGIN_DP));
   const labels = placeLabels({
     labels: labelSource
       .findLabels(level, getViewBounds(camera, size, LABEL_MARGIN_DP))

@@ -2,7 +2,8 @@ import { doBoundsIntersect } from './bounds.js';
 import { simplifyPath } from './path.js';
 
 export const MAX_VERTEX_COUNT = 10000;
-const MIN_ZONE_SIZE_DP = 12;
+/** A smaller zone is hidden by its marker. */
+const MIN_ZONE_SIZE_DP = 18;
 const MIN_RING_SIZE_DP = 3;
 const MIN_RING_POSITION_COUNT = 4;
 
@@ -22,9 +23,10 @@ const createPolygon = (entry, [outerRing, ...holes], level, viewBounds) => {
 };
 
 const getPolygons = (scene, level, viewBounds) => {
+  const minBaseSize = MIN_ZONE_SIZE_DP / 2 ** level;
   const polygons = [];
   for (const entry of scene.entries) {
-    if (entry.shape.baseSize * 2 ** level < MIN_ZONE_SIZE_DP) break;
+    if (entry.shape.baseSize < minBaseSize) break;
     if (!doBoundsIntersect(entry.shape.bounds, viewBounds)) continue;
     for (const rings of entry.shape.parts) {
       if (isRingVisible(rings[0], level, viewBounds))

@@ -6,7 +6,8 @@ import { doBoundsIntersect, getBaseSize, mergeBounds } from './bounds.js';
 import { getWorldSize } from './projection.js';
 
 const CHUNK_EDGE_COUNT = 128;
-const TOLERANCE_DP = 0.6;
+const MIN_SPACING_DP = 1.5;
+const TOLERANCE_DP = 0.7;
 
 let pathCount = 0;
 
@@ -29,15 +30,36 @@ export const createPath = (positions) => {
 
 const getEndPositions = ({ positions }) => [positions[0], positions[positions.length - 1]];
 
+/** Drops each position within `tolerance` of the previous one. It allocates only for those that stay. */
+const getSpacedPoints = (positions, tolerance, longitudeScale) => {
+  const latitudeTolerance = tolerance * longitudeScale;
+  const lastIndex = positions.length - 1;
+  const points = [];
+  let west = Infinity;
+  let south, east, north;
+  for (let index = 0; index <= lastIndex; index += 1) {
+    const position = positions[index];
+    const lng = position[0];
+    const lat = position[1];
+    if (lng > west && lng < east && lat > south && lat < north && index < lastIndex) continue;
+    points.push({ x: lng, y: lat / longitudeScale, position });
+    west = lng - tolerance;
+    east = lng + tolerance;
+    south = lat - latitudeTolerance;
+    north = lat + latitudeTolerance;
+  }
+  return points;
+};
+
 const simplifyChunk = (chunk, level) => {
-  if (chunk.baseSize * 2 ** level < 2 * TOLERANCE_DP) return getEndPositions(chunk);
-  const longitudeScale = getLongitudeScale(chunk.bounds[1]);
-  const points = chunk.positions.map((position) => ({
-    x: position[0],
-    y: position[1] / longitudeScale,
-    position,
-  }));
-  return simplify(points, (TOLERANCE_DP * 360) / getWorldSize(level)).map((point) => point.position);
+  if (chunk.baseSize * 2 ** level < 2 * MIN_SPACING_DP) return getEndPositions(chunk);
+  const degreesPerDp = 360 / getWorldSize(level);
+  const points = getSpacedPoints(
+    chunk.positions,
+    MIN_SPACING_DP * degreesPerDp,
+    getLongitudeScale(chunk.bounds[1]),
+  );
+  return simplify(points, TOLERANCE_DP * degreesPerDp, true).map((point) => point.position);
 };
 
 /**

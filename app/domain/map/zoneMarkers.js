@@ -1,5 +1,6 @@
 import Supercluster from 'supercluster';
 
+import { getZoneMarkerSize } from './markerMetrics.js';
 import { getWorldSize } from './projection.js';
 import { STATUS_ORDER } from './zoneScene.js';
 
@@ -38,7 +39,13 @@ const createMarker = ({ properties, geometry }, clusterIndex) => {
     : [properties];
   const status = getWorstStatus(entries);
   const [lng, lat] = geometry.coordinates;
-  return { key: `${entries[0].zone.id}:${entries.length}:${status}`, point: { lat, lng }, status, entries };
+  return {
+    key: `${entries[0].zone.id}:${entries.length}:${status}`,
+    point: { lat, lng },
+    size: getZoneMarkerSize(status, entries.length),
+    status,
+    entries,
+  };
 };
 
 /**
@@ -46,6 +53,13 @@ const createMarker = ({ properties, geometry }, clusterIndex) => {
  * one, which has the worst status of its `entries`.
  */
 export const getZoneMarkers = (scene, level, viewBounds) => {
-  const clusterIndex = (scene.clusterIndexes[level] ??= createClusterIndex(scene.entries, level));
-  return clusterIndex.getClusters(viewBounds, level).map((feature) => createMarker(feature, clusterIndex));
+  const { clusterIndex, markersById } = (scene.clustersByLevel[level] ??= {
+    clusterIndex: createClusterIndex(scene.entries, level),
+    markersById: new Map(),
+  });
+  return clusterIndex.getClusters(viewBounds, level).map((feature) => {
+    const id = feature.properties.cluster_id ?? feature.properties.zone.id;
+    if (!markersById.has(id)) markersById.set(id, createMarker(feature, clusterIndex));
+    return markersById.get(id);
+  });
 };

@@ -23,5 +23,5 @@ export const createZoneScene = ({ zones, notices, date }) => {
     .filter((zone) => isZoneInForce(zone, date))
     .map((zone) => ({ zone, status: statusesByZoneId.get(zone.id) ?? 'normal', shape: getZoneShape(zone) }))
     .sort((first, second) => second.shape.baseSize - first.shape.baseSize);
-  return { entries, zoneIds: new Set(entries.map((entry) => entry.zone.id)), clusterIndexes: [] };
+  return { entries, zoneIds: new Set(entries.map((entry) => entry.zone.id)), clustersByLevel: [] };
 };

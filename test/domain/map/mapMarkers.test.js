@@ -1,0 +1,77 @@
+import { buildNotice, buildZone } from '../../support/builders.js';
+import { BERLIN, buildSquareZone, drawMap } from './support.js';
+
+const buildLabel = (overrides) => ({ kind: 'city', text: 'Berlin', point: BERLIN, level: 5, ...overrides });
+const getTexts = ({ labels }) => labels.map((label) => label.text);
+
+describe('zone markers', () => {
+  const neighbours = [
+    buildSquareZone('west', { lng: 13.2, sizeDegrees: 0.02 }),
+    buildSquareZone('east', { lng: 13.6, sizeDegrees: 0.02 }),
+  ];
+
+  test('a zone too small to see has a marker and no polygon', () => {
+    const { zoneMarkers, polygons } = drawMap({ zones: [buildZone()], zoom: 5 });
+    expect([zoneMarkers.length, polygons.length]).toEqual([1, 0]);
+  });
+
+  test('a zone large enough to press has no marker', () => {
+    expect(drawMap({ zones: [buildZone()], zoom: 10 }).zoneMarkers).toEqual([]);
+  });
+
+  test('a banned zone keeps its marker at every size', () => {
+    const { zoneMarkers } = drawMap({ zones: [buildZone()], notices: [buildNotice()], zoom: 10 });
+    expect(zoneMarkers).toMatchObject([{ status: 'ban' }]);
+  });
+
+  test('neighbours form one cluster with the worst of their statuses', () => {
+    const { zoneMarkers } = drawMap({
+      zones: neighbours,
+      notices: [buildNotice({ zone_id: 'east' })],
+      zoom: 5,
+    });
+    expect(zoneMarkers).toMatchObject([{ status: 'ban', entries: { length: 2 } }]);
+  });
+
+  test('a cluster separates at a deeper zoom', () => {
+    expect(drawMap({ zones: neighbours, zoom: 9 }).zoneMarkers).toHaveLength(2);
+  });
+});
+
+describe('labels', () => {
+  test('a label appears from its zoom level on', () => {
+    const labels = [buildLabel({ level: 8 })];
+    expect([7, 8, 13].map((zoom) => getTexts(drawMap({ labels, zoom })))).toEqual([
+      [],
+      ['Berlin'],
+      ['Berlin'],
+    ]);
+  });
+
+  test('a label out of view is left out', () => {
+    const labels = [buildLabel({ point: { lat: 52.5, lng: 14.4 } })];
+    expect(getTexts(drawMap({ labels, zoom: 10 }))).toEqual([]);
+  });
+
+  test('of two labels on one spot, the one of the lower zoom level stays', () => {
+    const labels = [buildLabel({ text: 'Mitte', level: 9 }), buildLabel()];
+    expect(getTexts(drawMap({ labels, zoom: 10 }))).toEqual(['Berlin']);
+  });
+
+  test('a place under a marker is labelled below it', () => {
+    const { labels, zoneMarkers } = drawMap({ zones: [buildZone()], labels: [buildLabel()], zoom: 5 });
+    expect(labels[0].offset.y).toBeGreaterThanOrEqual(
+      (zoneMarkers[0].size.height + labels[0].size.height) / 2,
+    );
+  });
+
+  test('a label avoids a stop', () => {
+    const { labels } = drawMap({ labels: [buildLabel()], markedPoints: [BERLIN], zoom: 8 });
+    expect(labels[0].offset.y).toBeGreaterThan(20);
+  });
+
+  test('a country is named in the language of the user, and only at overview zooms', () => {
+    const labels = [buildLabel({ kind: 'country', text: 'DE', level: 3 })];
+    expect([5, 8].map((zoom) => getTexts(drawMap({ labels, zoom })))).toEqual([['Name of DE'], []]);
+  });
+});
