@@ -441,6 +441,18 @@ zones:
     authority: Ajuntament de Castelldefels
     rule_sets: [es-zbe, es-not-established]
 
+  - slug: es-cerdanyola
+    name: Cerdanyola del Vallès ZBE
+    type: city
+    authority: Ajuntament de Cerdanyola del Vallès
+    rule_sets: [es-zbe, es-not-established]
+
+  - slug: es-dos-hermanas
+    name: Dos Hermanas ZBE
+    type: city
+    authority: Ayuntamiento de Dos Hermanas
+    rule_sets: [es-zbe, es-not-established]
+
   - slug: es-gava
     name: Gavà ZBE
     type: city

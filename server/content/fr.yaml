@@ -377,7 +377,7 @@ zones:
 
   - slug: fr-clermont-ferrand
     name: Clermont-Ferrand ZFE
-    type: city
+    type: municipal
     authority: Clermont Auvergne Métropole
     evidence: source_opened
     rule_sets:
@@ -537,7 +537,7 @@ zones:
 
   - slug: fr-nimes
     name: Nîmes ZFE
-    type: city
+    type: municipal
     authority: Ville de Nîmes
     source_url: https://www.nimes.fr/
     rule_sets: [fr-zfe, fr-any-critair, fr-limit-unconfirmed]

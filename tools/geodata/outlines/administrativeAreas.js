@@ -1,15 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-import * as shapefile from 'shapefile';
 import { feature as convertTopology } from 'topojson-client';
+import { readPackageJson } from '../gazetteer/packageFiles.js';
 import { readEchartsCountry } from './echartsCountry.js';
-import { getPackagePath } from './packagePath.js';
 
-const readPackageJson = async (packagePath) =>
-  JSON.parse(await readFile(getPackagePath(packagePath), 'utf8'));
-
-const readTopology = async (packagePath, objectName) => {
-  const topology = await readPackageJson(packagePath);
+const readTopology = (packagePath, objectName) => {
+  const topology = readPackageJson(packagePath);
   return convertTopology(topology, topology.objects[objectName]).features;
 };
 
@@ -32,22 +26,8 @@ const DATASETS = {
   },
   regions: {
     credit: '© OpenStreetMap contributors, ODbL',
-    readFeatures: async () =>
-      (
-        await Promise.all(['Austria', 'Belgium', 'Czechia', 'Denmark', 'Norway'].map(readEchartsCountry))
-      ).flat(),
+    readFeatures: () => ['Austria', 'Belgium', 'Denmark', 'Norway'].flatMap(readEchartsCountry),
     getKeys: ({ properties }) => [properties.name],
-  },
-  natural_earth_provinces: {
-    credit: 'Natural Earth',
-    readFeatures: async (naturalEarthDirectory) => {
-      const shapePath = path.join(
-        naturalEarthDirectory,
-        'cultural/ne_10m_admin_1_states_provinces_lakes.shp',
-      );
-      return (await shapefile.read(shapePath, undefined, { encoding: 'utf-8' })).features;
-    },
-    getKeys: ({ properties }) => [properties.iso_3166_2.replaceAll('\0', '')],
   },
 };
 
@@ -56,14 +36,12 @@ const featuresByDataset = new Map();
 /**
  * Returns the administrative areas that a definition names, and the credit of their dataset.
  * @param {{ dataset: string, names: string[] }} selection
- * @param {string} naturalEarthDirectory
  */
-export const findAdministrativeAreas = async ({ dataset, names }, naturalEarthDirectory) => {
+export const findAdministrativeAreas = ({ dataset, names }) => {
   if (!DATASETS[dataset])
     throw new Error(`Unknown dataset "${dataset}"; expected one of ${Object.keys(DATASETS)}`);
   const { credit, readFeatures, getKeys } = DATASETS[dataset];
-  if (!featuresByDataset.has(dataset))
-    featuresByDataset.set(dataset, await readFeatures(naturalEarthDirectory));
+  if (!featuresByDataset.has(dataset)) featuresByDataset.set(dataset, readFeatures());
 
   const features = names.flatMap((name) => {
     const matches = featuresByDataset.get(dataset).filter((feature) => getKeys(feature).includes(name));

@@ -48,12 +48,12 @@ const removeSlivers = (feature) => {
  * Builds the GeoJSON Feature of one definition: the union of its `areas`, `communes`, `rings` and `roads`,
  * restricted to the ring `within`, without the `excluded_roads`.
  */
-export const buildOutline = async (definition, naturalEarthDirectory) => {
+export const buildOutline = (definition) => {
   const { basis, accuracy_m, areas, communes, rings = [], roads = [], within, excluded_roads } = definition;
   if (!basis || !(accuracy_m > 0)) throw new Error('A definition requires basis and a positive accuracy_m');
 
   const packageParts = [
-    areas && (await findAdministrativeAreas(areas, naturalEarthDirectory)),
+    areas && findAdministrativeAreas(areas),
     communes && buildCommuneCells(communes),
   ].filter(Boolean);
   let outline = mergeFeatures([

@@ -8,10 +8,9 @@ const OUTPUT_DIRECTORY = new URL('../../../server/content/outlines/', import.met
 
 program
   .description('Builds server/content/outlines/<slug>.geojson from the files in definitions/.')
-  .argument('<natural-earth-directory>', 'the directory that holds cultural/ and physical/')
   .argument('[slug-prefixes...]', 'build only these outlines, such as "de-" or "fr-lyon"')
   .parse();
-const [naturalEarthDirectory, slugPrefixes] = program.processedArgs;
+const [slugPrefixes] = program.processedArgs;
 const isSelected = (slug) =>
   slugPrefixes.length === 0 || slugPrefixes.some((prefix) => slug.startsWith(prefix));
 
@@ -21,7 +20,7 @@ for (const fileName of await readdir(DEFINITIONS_DIRECTORY)) {
   const definitions = parseYaml(await readFile(new URL(fileName, DEFINITIONS_DIRECTORY), 'utf8'));
   for (const slug of Object.keys(definitions).filter(isSelected)) {
     try {
-      const outline = await buildOutline(definitions[slug], naturalEarthDirectory);
+      const outline = buildOutline(definitions[slug]);
       await writeFile(new URL(`${slug}.geojson`, OUTPUT_DIRECTORY), `${JSON.stringify(outline)}\n`);
       outlineCount += 1;
     } catch (error) {
