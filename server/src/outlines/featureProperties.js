@@ -19,22 +19,41 @@ const NAME_KEYS = [
 const START_DATE_KEYS = ['date_debut', 'val_inizio', 'start_date', 'valid_from'];
 const END_DATE_KEYS = ['aufhebung', 'date_fin', 'val_fine', 'end_date', 'valid_to'];
 
-/** Returns the non-blank strings under `keys`. The German federal file writes null as a space. */
-function pickTexts(properties, keys) {
+const DATE_FORMATS = [
+  'yyyy-M-d',
+  'yyyy/M/d',
+  'd.M.yyyy',
+  'd/M/yyyy',
+  'M/d/yyyy',
+  'd MMM yyyy',
+  'd MMMM yyyy',
+  'd-MMM-yyyy',
+  'MMM d, yyyy',
+  'MMMM d, yyyy',
+];
+const TIME_PATTERN = /[T ]\d\d?:\d\d.*$/;
+
+/** Returns the non-blank values under `keys`. The German federal file writes null as a space. */
+function pickValues(properties, keys) {
   return Object.entries(properties ?? {})
-    .filter(([key, value]) => keys.includes(key.toLowerCase()) && typeof value === 'string' && value.trim())
-    .map(([, value]) => value.trim());
+    .filter(([key]) => keys.includes(key.toLowerCase()))
+    .map(([, value]) => (typeof value === 'string' ? value.trim() : value))
+    .filter(Boolean);
 }
 
-/** Returns `YYYY-MM-DD`, undefined when the property is absent, or null when its format is ambiguous. */
+const pickTexts = (properties, keys) =>
+  pickValues(properties, keys).filter((value) => typeof value === 'string');
+
+/** Returns `YYYY-MM-DD`, undefined when the property is absent, or null when it is unreadable or ambiguous. */
 function pickDate(properties, keys) {
-  const [text] = pickTexts(properties, keys);
-  if (!text) return undefined;
-  const [datePart] = text.split(/[T ]/);
-  const candidates = ['yyyy-M-d', 'yyyy/M/d', 'd.M.yyyy'].map((format) =>
-    DateTime.fromFormat(datePart, format),
-  );
-  return candidates.find((date) => date.isValid)?.toISODate() ?? null;
+  const [value] = pickValues(properties, keys);
+  if (!value) return undefined;
+  // ArcGIS exports dates as milliseconds since 1970.
+  if (typeof value === 'number') return DateTime.fromMillis(value, { zone: 'utc' }).toISODate();
+  const text = String(value).replace(TIME_PATTERN, '');
+  const dates = DATE_FORMATS.map((format) => DateTime.fromFormat(text, format, { locale: 'en' }).toISODate());
+  const [date, otherDate] = new Set(dates.filter(Boolean));
+  return date && !otherDate ? date : null;
 }
 
 /** Extracts what matching needs from a GeoJSON feature. The French national file names only a `publisher`. */
@@ -52,7 +71,7 @@ export function readFeatureProperties({ properties, publisher }) {
 /** Returns why the feature is not known to be in force on `date`, or undefined if it is. */
 export function describeValidityProblem({ startDate, endDate }, date) {
   if (startDate === null || endDate === null)
-    return 'has a start or end date that is not YYYY-MM-DD or DD.MM.YYYY';
+    return 'has an unreadable or ambiguous date; write it as YYYY-MM-DD';
   if (endDate < date) return `ended on ${endDate}`;
   if (startDate > date) return `starts on ${startDate}`;
   return undefined;

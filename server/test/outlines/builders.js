@@ -24,7 +24,7 @@ export const buildCollection = (features, members = {}) => ({
 });
 
 /** Returns `writeFixture(contents, fileName)`, which writes an object as JSON and resolves with the path. */
-export function useFixtureDirectory() {
+export function setUpFixtureDirectory() {
   let directory;
   before(async () => {
     directory = await mkdtemp(path.join(tmpdir(), 'zoneahead-outlines-'));
@@ -40,8 +40,8 @@ export function useFixtureDirectory() {
 }
 
 /** Provides a database that has no zones at the start of each test, and functions that act on it. */
-export function useOutlineDatabase() {
-  const writeFixture = useFixtureDirectory();
+export function setUpOutlineDatabase() {
+  const writeFixture = setUpFixtureDirectory();
   let database;
   before(async () => {
     database = await createTestDatabase();

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { runAdmin } from '../support/runAdmin.js';
-import { buildCollection, buildFeature, getMatches, getReasons, useOutlineDatabase } from './builders.js';
+import { buildCollection, buildFeature, getMatches, getReasons, setUpOutlineDatabase } from './builders.js';
 
 const LARGER_SQUARE = { lng: 12.9, lat: 51.9, size: 0.3 };
 
 describe('importing outlines', () => {
-  const { addZone, getZone, importFeatures, writeFixture, getDatabaseUrl } = useOutlineDatabase();
+  const { addZone, getZone, importFeatures, writeFixture, getDatabaseUrl } = setUpOutlineDatabase();
   const addBerlin = () => addZone('de-berlin', 'Berlin Umweltzone');
 
   it('replaces the approximate outline and records its source', async () => {

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { buildFeature, getMatches, getReasons, useOutlineDatabase } from './builders.js';
+import { buildFeature, getMatches, getReasons, setUpOutlineDatabase } from './builders.js';
 
 const INNER_SQUARE = { lng: 13.04, lat: 52.04, size: 0.02 };
 /** Within 1 km of the default zone, but with too little overlap to match without a name. */
 const SMALLER_SQUARE = { lng: 13.01, lat: 52.008, size: 0.082 };
 
 describe('matching features to zones', () => {
-  const { addZone, importFeatures } = useOutlineDatabase();
+  const { addZone, importFeatures } = setUpOutlineDatabase();
   const addBerlin = () => addZone('de-berlin', 'Berlin Umweltzone');
 
   it('matches a feature by its name and position', async () => {
@@ -107,7 +107,9 @@ describe('matching features to zones', () => {
     [{ date_debut: '2028-01-01' }, ['starts on 2028-01-01']],
     [{ date_debut: '2027-03-01', date_fin: '2027-03-01' }, []],
     [{ val_fine: '2020-01-01 00:00:00+01' }, ['ended on 2020-01-01']],
-    [{ end_date: '01/04/2027' }, ['has a start or end date that is not YYYY-MM-DD or DD.MM.YYYY']],
+    [{ end_date: '01/04/2027' }, ['has an unreadable or ambiguous date; write it as YYYY-MM-DD']],
+    [{ end_date: '22/02/2024' }, ['ended on 2024-02-22']],
+    [{ END_DATE: Date.UTC(2024, 1, 22) }, ['ended on 2024-02-22']],
   ];
   for (const [properties, expectedReasons] of datedProperties) {
     it(`${expectedReasons.length > 0 ? 'skips' : 'uses'} a feature with ${JSON.stringify(properties)}`, async () => {

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { truncate } from 'node:fs/promises';
 import { describe, it } from 'node:test';
 import { readOutlineFile } from '../../src/outlines/readOutlineFile.js';
-import { buildCollection, buildFeature, useFixtureDirectory } from './builders.js';
+import { buildCollection, buildFeature, setUpFixtureDirectory } from './builders.js';
 
 describe('reading an outline file', () => {
-  const writeFixture = useFixtureDirectory();
+  const writeFixture = setUpFixtureDirectory();
   const readFixture = async (contents, fileName) => readOutlineFile(await writeFixture(contents, fileName));
   const buildCrs = (name) => ({ crs: { type: 'name', properties: { name } } });
   const { geometry } = buildFeature();
