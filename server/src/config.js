@@ -7,7 +7,7 @@ const webUrl = z.url({ protocol: /^https?$/ });
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(8).default(10),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),

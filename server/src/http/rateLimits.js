@@ -16,7 +16,8 @@ export const RATE_LIMITS = {
   passwordChangesPerUser: { points: 10, duration: 15 * MINUTE_S },
   invitesPerOrganisation: { points: 500, duration: 24 * 60 * MINUTE_S },
   writesPerUser: { points: 20_000, duration: 10 * MINUTE_S },
-  fullSyncsPerUser: { points: 120, duration: 10 * MINUTE_S },
+  // A sync with no changes is not counted.
+  syncPagesPerUser: { points: 3000, duration: 10 * MINUTE_S },
   geocodesPerUser: { points: 1500, duration: 10 * MINUTE_S },
 };
 

@@ -11,10 +11,12 @@ const DEFINITIONS = {
   zones: {
     permission: 'readZones',
     byteCount: '800 + geometry_bytes',
+    // jsonb prints a space after each comma, which would add a tenth to an outline.
     columns: `id, slug, name, country, type, authority, required_credential, credential_scheme_ids,
       credential_vehicle_filters, is_credential_notice_only, has_daily_notices, valid_from, valid_to,
-      penalty_summary, source_url, verified_on, evidence, geometry, is_outline_approximate, outline_source,
-      outline_accuracy_m, format_timestamp(changed_at) AS updated_at`,
+      penalty_summary, source_url, verified_on, evidence, is_outline_approximate, outline_source,
+      outline_accuracy_m, replace(geometry::text, ' ', '')::json AS geometry,
+      format_timestamp(changed_at) AS updated_at`,
   },
   rules: {
     table: 'zone_rules',

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { hashText } from '../auth/secrets.js';
 import { withSnapshot } from '../database/transactions.js';
 import { HttpError } from '../http/HttpError.js';
@@ -7,6 +8,12 @@ import { decodePageToken, encodePageToken } from './pageToken.js';
 import { readRecordTexts } from './readRecords.js';
 
 const START_OF_TIME = new Date(0).toISOString();
+const NO_CHANGES = { recordTexts: {}, deleted: {} };
+
+// Pages queue here instead of filling the pool, so that a wave of first syncs, or of downloads after
+// an outline import, leaves connections for other requests.
+const FULL_PAGE_CONCURRENCY = 2;
+const INCREMENTAL_PAGE_CONCURRENCY = 3;
 
 function getScopeKey({ user_id, org_id, role, tier }, { epoch }) {
   return hashText([user_id, org_id, role, tier, epoch].join()).toString('base64url', 0, 12);
@@ -59,20 +66,25 @@ function readChangedPage(pool, account, progress) {
 }
 
 /**
- * Reads the page of `GET /sync` that `query` asks for.
- * @returns {Promise<{ scopeKey: string, isFull: boolean, nextCursor?: string, nextPageToken?: string,
- *   recordTexts: Record<string, string[]>, deleted: Record<string, string[]> }>}
+ * Returns a function that reads the page of `GET /sync` that `query` asks for.
+ * @returns {(account: object, query: object) => Promise<{ scopeKey: string, isFull: boolean, nextCursor?: string,
+ *   nextPageToken?: string, recordTexts: Record<string, string[]>, deleted: Record<string, string[]> }>}
  */
-export async function readPage({ pool, rateLimits }, account, query) {
-  const clock = await readSyncClock(pool, account, query.since);
-  const scopeKey = getScopeKey(account, clock);
-  if (query.page_token) {
-    const progress = resumeSync(query.page_token, scopeKey, clock);
-    return { ...progress, ...(await readChangedPage(pool, account, progress)) };
-  }
-  const progress = startSync(query, scopeKey, clock);
-  if (progress.isFull) await rateLimits.fullSyncsPerUser.consume(account.user_id);
-  else if (!clock.has_changes)
-    return { ...progress, recordTexts: {}, deleted: {}, nextCursor: clock.changed_at };
-  return { ...progress, ...(await readChangedPage(pool, account, progress)) };
+export function createPageReader({ pool, rateLimits }) {
+  const queueFullPage = pLimit(FULL_PAGE_CONCURRENCY);
+  const queueIncrementalPage = pLimit(INCREMENTAL_PAGE_CONCURRENCY);
+
+  return async (account, query) => {
+    const clock = await readSyncClock(pool, account, query.since);
+    const scopeKey = getScopeKey(account, clock);
+    const progress = query.page_token
+      ? resumeSync(query.page_token, scopeKey, clock)
+      : startSync(query, scopeKey, clock);
+    const isUpToDate = !progress.isFull && !query.page_token && !clock.has_changes;
+    if (isUpToDate) return { ...progress, ...NO_CHANGES, nextCursor: clock.changed_at };
+
+    await rateLimits.syncPagesPerUser.consume(account.user_id);
+    const queuePage = progress.isFull ? queueFullPage : queueIncrementalPage;
+    return { ...progress, ...(await queuePage(readChangedPage, pool, account, progress)) };
+  };
 }

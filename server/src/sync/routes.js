@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { describeContract } from '../contracts/describeContract.js';
 import { requirePermission } from '../contracts/permissions.js';
 import { COLLECTIONS } from './collections.js';
-import { readPage } from './readPage.js';
+import { createPageReader } from './readPage.js';
 
 /** The records are JSON text already, so they are spliced into the body instead of being parsed. */
 function serializePage(page, contract) {
@@ -23,8 +23,9 @@ function serializePage(page, contract) {
 
 /** `GET /sync`. */
 export function createSyncRouter(context) {
+  const readPage = createPageReader(context);
   return Router().get('/sync', requirePermission('readZones'), async ({ account, query }, response) => {
-    const page = await readPage(context, account, query);
+    const page = await readPage(account, query);
     response.type('json').send(serializePage(page, describeContract(account, context.config)));
   });
 }
