@@ -3,7 +3,7 @@ import { palette, radii, shadows, spacing } from '../constants/theme.js';
 import Touchable from './Touchable.jsx';
 
 /**
- * `variant` is `raised` (on the grey page), `outlined` or `muted` (on white).
+ * `variant` is `raised` (on the grey page), `outlined` or `muted` (on white), or `plain` for no surface.
  * With `onPress` and `label`, the whole card is one control.
  */
 const Card = ({ variant = 'raised', style, ...containerProps }) => {

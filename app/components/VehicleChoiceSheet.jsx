@@ -15,10 +15,9 @@ import VehicleSummary from './VehicleSummary.jsx';
 
 const MIN_SEARCHABLE_COUNT = 7;
 
-const VehicleChoiceList = ({ selectedId, onSelect }) => {
+const VehicleChoiceList = ({ vehicles, selectedId, onSelect }) => {
   const { t } = useTranslation();
   const { formatVehicle } = useFormat();
-  const vehicles = useRecords('vehicles');
   const [query, setQuery] = useState('');
   const sortedVehicles = useMemo(() => sortVehiclesByPlate(vehicles), [vehicles]);
 
@@ -65,15 +64,21 @@ const VehicleChoiceList = ({ selectedId, onSelect }) => {
   );
 };
 
-const VehicleChoiceSheet = ({ selectedId, onChange, onClose }) => {
+/** Offers `vehicles`, or the whole fleet. */
+const VehicleChoiceSheet = ({ vehicles, selectedId, onChange, onClose }) => {
   const { t } = useTranslation();
+  const fleetVehicles = useRecords('vehicles');
   const selectVehicle = (vehicleId) => {
     onClose();
     onChange(vehicleId);
   };
   return (
     <ModalSheet title={t('common.vehiclePicker.title')} onClose={onClose} hasOwnList>
-      <VehicleChoiceList selectedId={selectedId} onSelect={selectVehicle} />
+      <VehicleChoiceList
+        vehicles={vehicles ?? fleetVehicles}
+        selectedId={selectedId}
+        onSelect={selectVehicle}
+      />
     </ModalSheet>
   );
 };

@@ -28,7 +28,7 @@ const describeRuleFailure = (rule, title, t) => ({
   ],
 });
 
-const describeLeadTime = (dayCount, t) =>
+export const describeLeadTime = (dayCount, t) =>
   dayCount === 0 ? t('verdict.sameDay') : dayCount && t('verdict.leadTime', { count: dayCount });
 
 const describersByCode = {

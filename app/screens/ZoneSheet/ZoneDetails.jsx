@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import DataAgeLabel from '../../components/DataAgeLabel.jsx';
+import Column from '../../components/Column.jsx';
+import Disclaimer from '../../components/Disclaimer.jsx';
+import FleetAccessCard from '../../components/fleet/FleetAccessCard.jsx';
+import { useAccess } from '../../hooks/useAccess.js';
+import { useRecord } from '../../hooks/useRecord.js';
+import { useSelectedVehicle } from '../../hooks/useSelectedVehicle.js';
+import { useShownDay } from '../../hooks/useShownDay.js';
+import { useVerdictLookup } from '../../hooks/useVerdictLookup.js';
+import CredentialRequirement from './CredentialRequirement.jsx';
+import EntryCheck from './EntryCheck.jsx';
+import ExemptionSection from './ExemptionSection.jsx';
+import NoticeDays from './NoticeDays.jsx';
+import OverlappingZones from './OverlappingZones.jsx';
+import RuleSection from './RuleSection.jsx';
+import { useOverlappingZones } from './useOverlappingZones.js';
+import ValidityBanner from './ValidityBanner.jsx';
+import ZoneFacts from './ZoneFacts.jsx';
+
+const ZoneDetails = ({ zone, initialDate, initialVehicleId, onOpenZone }) => {
+  const { hasFeature, isManager } = useAccess();
+  const { rules, exemptions, notices } = useVerdictLookup().getZoneRecords(zone.id);
+  const [date, setDate] = useShownDay(initialDate);
+  const [vehicleId, setVehicleId] = useState(initialVehicleId);
+  const { vehicle: usualVehicle, selectVehicle } = useSelectedVehicle();
+  const vehicle = useRecord('vehicles', vehicleId) ?? usualVehicle;
+  const overlaps = useOverlappingZones({ zone, vehicle, date });
+
+  const changeVehicle = (id) => {
+    setVehicleId(id);
+    selectVehicle(id);
+  };
+  const openZone = (zoneId) => onOpenZone(zoneId, date, vehicle?.id);
+
+  return (
+    <>
+      <ValidityBanner zone={zone} date={date} />
+      <CredentialRequirement zone={zone} />
+      <EntryCheck
+        zone={zone}
+        vehicle={vehicle}
+        date={date}
+        overlaps={overlaps}
+        onChangeVehicle={changeVehicle}
+        onChangeDate={setDate}
+      />
+      <Column gap={6}>
+        <DataAgeLabel />
+        <Disclaimer />
+      </Column>
+      <NoticeDays zone={zone} notices={notices} />
+      <OverlappingZones overlaps={overlaps} onOpenZone={openZone} />
+      {isManager && hasFeature('fleet') && <FleetAccessCard zoneId={zone.id} date={date} />}
+      <Column gap={0}>
+        <RuleSection rules={rules} date={date} />
+        <ExemptionSection exemptions={exemptions} />
+        <ZoneFacts zone={zone} />
+      </Column>
+    </>
+  );
+};
+
+export default ZoneDetails;
