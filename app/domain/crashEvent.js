@@ -14,10 +14,10 @@ const pickFields = (source, names) =>
 
 const keepIdentifier = (value) => (IDENTIFIER.test(value ?? '') ? value : undefined);
 
-// The stack parser reads some lines of a multi-line message as frames; those name no script.
+// The stack parser reads some lines of a multi-line message as frames; those have no column in a script.
 const scrubFrames = (frames = []) =>
   frames
-    .filter(({ filename, lineno }) => SCRIPT_NAME.test(filename) && lineno !== undefined)
+    .filter(({ filename, colno }) => SCRIPT_NAME.test(filename) && colno !== undefined)
     .map((frame) => ({
       ...pickFields(frame, ['filename', 'lineno', 'colno', 'in_app']),
       function: keepIdentifier(frame.function),

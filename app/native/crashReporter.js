@@ -1,4 +1,5 @@
 import * as Sentry from '@sentry/react-native';
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { scrubCrashEvent } from '../domain/crashEvent.js';
@@ -6,15 +7,15 @@ import { scrubCrashEvent } from '../domain/crashEvent.js';
 /**
  * Starts Sentry, which also catches unhandled errors and rejections. Without `dsn` nothing is sent.
  *
- * @param {{ dsn?: string, release?: string }} options
+ * @param {{ dsn?: string }} options
  * @returns {{ reportError: (error: Error, context?: { operation?: string }) => void }}
  */
-export const createCrashReporter = ({ dsn, release }) => {
+export const createCrashReporter = ({ dsn }) => {
   if (!dsn) return { reportError: () => {} };
 
   Sentry.init({
     dsn,
-    release,
+    release: `zoneahead@${Constants.expoConfig?.version}`,
     // The native SDKs send their own events past `beforeSend`, with request URLs in the breadcrumbs,
     // and keep undelivered events on disk. Without them, an event that cannot be sent is dropped.
     enableNative: false,

@@ -3,7 +3,8 @@ import { applyChanges, COLLECTIONS, createChanges, EMPTY_COLLECTIONS } from './c
 const addPage = (changes, page) => {
   for (const name of COLLECTIONS) {
     page[name].forEach((record) => changes[name].set(record.id, record));
-    page.deleted[name].forEach((id) => changes[name].set(id, null));
+    // A collection without deletions is left out.
+    page.deleted[name]?.forEach((id) => changes[name].set(id, null));
   }
 };
 

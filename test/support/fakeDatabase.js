@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '../../app/store/selectors.js';
-import { mapCollections } from '../../app/sync/collections.js';
+import { COLLECTIONS, mapCollections } from '../../app/sync/collections.js';
 
 /**
  * The records behind the fake API: versioned rows with tombstones, read in pages.
@@ -44,6 +44,7 @@ export const createFakeDatabase = ({ userId, pageSize }) => {
     const isLastPage = rows.length === changedRows.length;
     const listRows = (collection, isDeleted) =>
       rows.filter((row) => row.collection === collection && !row.record === isDeleted);
+    const deletedIds = COLLECTIONS.map((name) => [name, listRows(name, true).map((row) => row.id)]);
 
     return {
       scope_key: scopeKey,
@@ -51,9 +52,8 @@ export const createFakeDatabase = ({ userId, pageSize }) => {
       next_cursor: isLastPage ? String(version) : null,
       next_page_token: isLastPage ? null : JSON.stringify([rows[rows.length - 1].version, isFull]),
       ...mapCollections((collection) => listRows(collection, false).map((row) => row.record)),
-      deleted: mapCollections((collection) =>
-        isFull && !page_token ? [] : listRows(collection, true).map((row) => row.id),
-      ),
+      deleted:
+        isFull && !page_token ? {} : Object.fromEntries(deletedIds.filter(([, ids]) => ids.length > 0)),
     };
   };
 
