@@ -29,7 +29,7 @@ const BLOCK_RENDERERS = {
     text: [title, ...lines].join('\n'),
     html: `<div style="margin:12px 0;padding:16px;border-radius:12px;${TONE_STYLES[tone]}">
 <strong>${escapeHtml(title)}</strong>
-${lines.map((line) => `<div style="color:#111827">${escapeHtml(line)}</div>`).join('\n')}
+${lines.map((line) => `<div style="margin-top:6px;color:#111827">${escapeHtml(line)}</div>`).join('\n')}
 </div>`,
   }),
 };
