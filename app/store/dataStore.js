@@ -8,7 +8,7 @@ const INITIAL_STATE = {
   /** @type {string | null} Server time of the data, as an ISO timestamp. */
   lastSyncedAt: null,
   isSyncing: false,
-  /** True once a sync has succeeded since this session's data was loaded. */
+  /** True once a sync has succeeded since launch or the last return to the foreground. */
   hasSynced: false,
   /** True when the last sync got no answer from the API, or the device has lost its connection. */
   isOffline: false,

@@ -70,6 +70,7 @@ export const createRuntime = (services, { getDeviceTime = () => Date.now() } = {
     pause: () => {
       dateTracker.stop();
       stopAutoSync();
+      dataStore.setState({ hasSynced: false });
     },
     /** Takes the operating system's word on the connection, so that no request has to fail first. */
     setConnected: (isConnected) => {

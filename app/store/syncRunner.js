@@ -36,8 +36,9 @@ export const createSyncRunner = (options) => {
       if (replica && contract && contract.access !== 'locked') {
         const isReadOnly = contract.access === 'read_only';
         await syncReplica({ replica, syncService, recordService, isReadOnly, getDeviceTime });
+        dataStore.setState({ hasSynced: true });
       }
-      dataStore.setState({ isSyncing: false, hasSynced: true, isOffline: false, lastError: null });
+      dataStore.setState({ isSyncing: false, isOffline: false, lastError: null });
       return true;
     } catch (error) {
       const hasSessionEnded = replica?.signal.aborted || error.code === 'unauthenticated';

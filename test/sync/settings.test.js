@@ -53,6 +53,17 @@ describe('following the device', () => {
     expect(api.getRecords('settings')).toMatchObject([{ alert_time: '06:15', language: 'pl' }]);
   });
 
+  it('waits for a sync after a time in the background', async () => {
+    const { api, device } = await createSyncedDevice();
+    device.runtime.pause();
+    api.putRecords('settings', [{ alert_time: '06:15' }]);
+
+    followDeviceSettings(device.runtime, POLISH_DEVICE);
+    await syncTwice(device);
+
+    expect(api.getRecords('settings')).toMatchObject([{ alert_time: '06:15', language: 'pl' }]);
+  });
+
   it('does not repeat a refused write', async () => {
     const { api, device } = setUpFreshDevice({});
     api.refuseWrites({ status: 400, code: 'invalid_request', field: 'time_zone' });
