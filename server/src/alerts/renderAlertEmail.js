@@ -1,10 +1,9 @@
-import { DateTime } from 'luxon';
 import { renderMessage } from '../mail/layout.js';
 import { getTranslator } from '../mail/translations.js';
 
 // Most urgent first.
 const STATUSES = ['ban', 'restriction', 'lifted', 'info'];
-const STATUS_TONES = { ban: 'danger', restriction: 'warning', lifted: 'success', info: 'neutral' };
+const STATUS_TONES = { ban: 'danger', restriction: 'warning', lifted: 'neutral', info: 'neutral' };
 const MAX_LISTED_NAME_COUNT = 3;
 
 const getStatus = ({ change, severity }) => (change === 'lifted' ? 'lifted' : severity);
@@ -14,14 +13,24 @@ const compareAlerts = (first, second) =>
   first.date.localeCompare(second.date) ||
   first.zone_name.localeCompare(second.zone_name);
 
-function formatDate(date, language) {
-  const locale = language === 'en' ? 'en-GB' : language;
-  return DateTime.fromISO(date, { zone: 'utc', locale }).toLocaleString({
-    weekday: 'long',
-    day: 'numeric',
-    month: 'long',
-  });
+const formatsByLanguage = new Map();
+
+/** Intl formatters are slow to create, and one pass renders thousands of emails. */
+function getFormats(language) {
+  if (!formatsByLanguage.has(language)) {
+    const locale = language === 'en' ? 'en-GB' : language;
+    const date = new Intl.DateTimeFormat(locale, {
+      weekday: 'long',
+      day: 'numeric',
+      month: 'long',
+      timeZone: 'UTC',
+    });
+    formatsByLanguage.set(language, { date, list: new Intl.ListFormat(locale) });
+  }
+  return formatsByLanguage.get(language);
 }
+
+const formatDate = (date, language) => getFormats(language).date.format(new Date(date));
 
 function formatNames(allNames, t) {
   const uniqueNames = [...new Set(allNames)];
@@ -30,10 +39,11 @@ function formatNames(allNames, t) {
   return remainingCount > 0 ? t('alerts.namesAndMore', { names, count: remainingCount }) : names;
 }
 
-function describeVehicles({ affected_classes, has_vehicle_filters }, t) {
+function describeVehicles({ affected_classes, has_vehicle_filters }, language, t) {
   if (affected_classes.length === 0)
     return t(has_vehicle_filters ? 'alerts.someVehicles' : 'alerts.allVehicles');
-  const classes = affected_classes.map((vehicleClass) => t(`alerts.classes.${vehicleClass}`)).join(', ');
+  const classNames = affected_classes.map((vehicleClass) => t(`alerts.classes.${vehicleClass}`));
+  const classes = getFormats(language).list.format(classNames);
   return t(has_vehicle_filters ? 'alerts.someOfClasses' : 'alerts.allOfClasses', { classes });
 }
 
@@ -43,7 +53,7 @@ function listDetails(alert, language, t) {
   return [
     alert.change === 'corrected' && t('alerts.corrected'),
     alert.summary,
-    describeVehicles(alert, t),
+    describeVehicles(alert, language, t),
     alert.time_window && t('alerts.hours', { hours: alert.time_window }),
     alert.effective_until > alert.date &&
       t('alerts.until', { date: formatDate(alert.effective_until, language) }),

@@ -75,7 +75,9 @@ function createRow(line, lineNumber, { delimiter, columns, columnCount }) {
   const cells = splitCells(line, delimiter);
   if (cells.every((cell) => cell === '')) return null;
   // An unquoted delimiter inside a value shifts every later column.
-  const row = { lineNumber, hasExtraCells: cells.slice(columnCount).some(Boolean) };
+  const hasExtraCells = cells.slice(columnCount).some(Boolean);
+  const hasOpenQuote = cells.length < columnCount && line.split('"').length % 2 === 0;
+  const row = { lineNumber, hasExtraCells, hasOpenQuote };
   for (const [field, index] of columns) row[field] = cells[index] ?? '';
   return row;
 }

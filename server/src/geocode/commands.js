@@ -26,7 +26,7 @@ export function registerGeocodeCommands(program, { pool }) {
       );
       for (const problem of problems) console.log(formatProblem(problem));
       if (contradictoryCount > 0)
-        console.log(`Addresses skipped because their rows lie over 500 m apart: ${contradictoryCount}.`);
+        console.log(`Addresses skipped because their rows lie over 100 m apart: ${contradictoryCount}.`);
       if (skippedCount === rowCount) throw new CommandError(`${path} has no usable address.`);
     });
 }

@@ -16,13 +16,13 @@ const CREATE_STAGING_TABLE = `
     lat double precision, lng double precision
   ) ON COMMIT DROP`;
 
-// Rows of one address (flats, entrances) are merged. If they lie over about 500 m apart, none can be trusted.
+// Rows of one address (flats, entrances) are merged. If they lie over about 100 m apart, none can be trusted.
 const MERGE_ROWS = `
   CREATE TEMPORARY TABLE staged_addresses ON COMMIT DROP AS
   SELECT search_key, town_key, postcode_key, number_key,
          min(name) AS name, min(postcode) AS postcode, min(town) AS town, min(house_number) AS house_number,
          (min(lat) + max(lat)) / 2 AS lat, (min(lng) + max(lng)) / 2 AS lng,
-         max(lat) - min(lat) > 0.005 OR max(lng) - min(lng) > 0.007 AS is_contradictory
+         max(lat) - min(lat) > 0.0009 OR max(lng) - min(lng) > 0.0013 AS is_contradictory
   FROM staged_rows GROUP BY search_key, town_key, postcode_key, number_key;
   ANALYZE staged_addresses`;
 

@@ -8,7 +8,7 @@ import {
 } from './searchKeys.js';
 
 const MAX_VALUE_LENGTH = 200;
-const COORDINATE_PATTERN = /^[+-]?\d{1,3}([.,]\d+)?$/;
+const COORDINATE_PATTERN = /^[+-]?\d{1,3}([.,]\d+)?(e[+-]?\d+)?$/i;
 // The BAN's placeholder for a hamlet or street without numbered addresses.
 const BAN_NO_NUMBER = '99999';
 
@@ -18,12 +18,17 @@ const cleanText = (text) =>
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
+/** Undoes a spreadsheet's number format in a code: "56.860", "56,860", "56860.0". */
+const removeNumberFormat = (text) =>
+  text.replace(/^(\d+)[.,]0$/, '$1').replace(/^(\d{1,2})[.,](\d{3})$/, '$1$2');
+
 function parseCoordinate(text) {
   const plainText = text.replace('−', '-');
   return COORDINATE_PATTERN.test(plainText) ? Number(plainText.replace(',', '.')) : NaN;
 }
 
 function findProblem(row, address) {
+  if (row.hasOpenQuote) return 'an unclosed quote or a line break inside a value';
   if (row.hasExtraCells) return 'more cells than the header has columns';
   if (Number.isNaN(address.lat + address.lng)) return 'missing or invalid coordinates';
   if (!isInCoverageBounds(address)) return 'coordinates outside Europe (longitude and latitude swapped?)';
@@ -38,7 +43,9 @@ function findProblem(row, address) {
 
 function readPostcode({ postcode, frenchPostcode }) {
   // Spreadsheets drop the leading zero of 06000.
-  const text = frenchPostcode ? frenchPostcode.padStart(5, '0') : postcode;
+  const text = frenchPostcode
+    ? removeNumberFormat(frenchPostcode).padStart(5, '0')
+    : removeNumberFormat(postcode);
   // A list of a town's postcodes does not say which one this address has.
   return /[;,|]/.test(text) ? '' : cleanText(text);
 }
@@ -51,7 +58,7 @@ export function parseAddressRow(row) {
   const name = cleanText(row.street);
   const town = cleanText(row.town);
   const postcode = readPostcode(row);
-  const houseNumber = cleanText(`${row.number.replace(/\.0$/, '')} ${row.suffix}`);
+  const houseNumber = cleanText(`${removeNumberFormat(row.number)} ${row.suffix}`);
   const address = {
     search_key: createStreetKey(splitWords(name)),
     postcode_key: createPostcodeKey(postcode),

@@ -2,7 +2,7 @@ import { getDistance } from './distance.js';
 import { createLocalityKey, splitWords } from './searchKeys.js';
 import { listStreetSpans } from './streetSpans.js';
 
-const ADDRESS_RADIUS_M = 30;
+const ADDRESS_RADIUS_M = 50;
 // A street continues beyond its outermost imported addresses.
 const STREET_MARGIN_M = 200;
 const TOWN_TOLERANCE_M = 10_000;

@@ -28,7 +28,7 @@ test('text and HTML give the day, the notice, its source, the link and the discl
   const expectedParts = [
     /Tomorrow, Tuesday,? 15 January/,
     /High particulate levels/,
-    /trucks, vans/,
+    /trucks and vans/,
     /05:30-24:00/,
     /Préfecture de police/,
     /api\.example\.com\/open\/alerts/,

@@ -39,7 +39,7 @@ function printEstimateCoverage(localities, borders) {
   for (const minPopulation of [0, 10_000, 100_000]) {
     const ratios = localities
       .filter((town) => town.parts && town.population >= minPopulation && measureBorderRadius(town, borders))
-      .map((town) => estimateRadiusFromParts(town, town.parts) / town.radius_m)
+      .map((town) => estimateRadiusFromParts(town, town.parts) / measureBorderRadius(town, borders))
       .sort((first, second) => first - second);
     const share = ratios.filter((ratio) => ratio >= 1).length / ratios.length;
     console.log(
