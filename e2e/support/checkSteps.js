@@ -1,4 +1,7 @@
-import { buildGpx } from '../../test/support/gpxBuilder.js';
+import { createRequire } from 'node:module';
+
+// Playwright compiles files under test/ to CommonJS, whose names an ES module cannot import.
+export const { buildGpx, buildLine } = createRequire(import.meta.url)('../../test/support/gpxBuilder.js');
 
 export const getStopField = (page, number) =>
   page.getByRole('textbox', { name: `Stop ${number}`, exact: true });

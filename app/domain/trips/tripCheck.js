@@ -46,6 +46,19 @@ export const checkTrip = ({ trip, vehicle, today = trip.date, zoneIndex, verdict
 export const getFailedFindings = (check) =>
   check.findings.filter(({ verdict }) => verdict && !canEnter(verdict));
 
+/** Returns the zones of a check whose verdict has a reason or a warning with `code`. */
+export const getZonesWithCode = (check, code) =>
+  check.findings
+    .filter(
+      ({ verdict }) =>
+        verdict && [...verdict.reasons, ...verdict.warnings].some((entry) => entry.code === code),
+    )
+    .map(({ zone }) => zone);
+
+/** Tests whether a check is `allowed` only until the day's notices are published. */
+export const canBanStillCome = (check) =>
+  check.status === 'allowed' && getZonesWithCode(check, 'notices_not_known').length > 0;
+
 /**
  * Returns the `vehicles` that may enter every zone of a check. The best replacements for `vehicle` come
  * first: its own class, then the nearest gross weight.

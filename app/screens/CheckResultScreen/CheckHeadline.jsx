@@ -9,7 +9,7 @@ import Row from '../../components/Row.jsx';
 import { outcomeIcons } from '../../components/trips/outcomeIcons.js';
 import VerdictHeadline from '../../components/verdict/VerdictHeadline.jsx';
 import { radii, spacing, tones } from '../../constants/theme.js';
-import { getFailedFindings } from '../../domain/trips/tripCheck.js';
+import { canBanStillCome, getFailedFindings, getZonesWithCode } from '../../domain/trips/tripCheck.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { getCheckAdvice, getCheckTitle } from '../../locales/tripText.js';
 import { getVerdictHours } from '../../locales/verdictText.js';
@@ -34,20 +34,15 @@ const CheckHeadline = ({ check }) => {
     );
   }
 
-  const listZonesWith = (code) =>
-    formatList(
-      check.findings
-        .filter(({ verdict }) =>
-          [...verdict.reasons, ...verdict.warnings].some((finding) => finding.code === code),
-        )
-        .map(({ zone }) => zone.name),
-    );
+  const listZonesWith = (code) => formatList(getZonesWithCode(check, code).map(({ name }) => name));
   const credentialZones = check.status !== 'credential_missing' && listZonesWith('credential_missing');
   const restrictedZones = listZonesWith('restriction_notice');
   const otherFailureCount = getFailedFindings(check).length - 1;
   const subtitleLines = [
-    getVerdictHours(worstVerdict),
+    // One zone's hours would understate a trip on which other zones also fail.
+    otherFailureCount === 0 && getVerdictHours(worstVerdict),
     getCheckAdvice(check, t),
+    canBanStillCome(check) && t('check.result.banMayCome'),
     otherFailureCount > 0 && t('check.result.moreZones', { count: otherFailureCount }),
   ];
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import AppText from '../../components/AppText.jsx';
 import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
 import Column from '../../components/Column.jsx';
@@ -10,7 +9,6 @@ import DataAgeLabel from '../../components/DataAgeLabel.jsx';
 import Disclaimer from '../../components/Disclaimer.jsx';
 import FootNote from '../../components/FootNote.jsx';
 import IconButton from '../../components/IconButton.jsx';
-import Row from '../../components/Row.jsx';
 import Screen from '../../components/Screen.jsx';
 import ScrollBody from '../../components/ScrollBody.jsx';
 import StatusBanners from '../../components/StatusBanners.jsx';
@@ -61,12 +59,21 @@ const CheckResult = ({ trip, savedTrip }) => {
       />
     </>
   );
-  const footer = canSave && hasChanges && (
-    <SaveTripButton trip={trip} savedTrip={savedTrip} name={name} vehicleId={vehicleId} />
-  );
+  const renderFooter = () => {
+    if (canSave && hasChanges)
+      return <SaveTripButton trip={trip} savedTrip={savedTrip} name={name} vehicleId={vehicleId} />;
+    if (check.status !== 'past' || isDraft || !canEdit) return null;
+    return (
+      <Button
+        icon="repeat"
+        title={t('trips.repeat')}
+        onPress={() => navigation.navigate('Check', { tripId: trip.id, isRepeat: true })}
+      />
+    );
+  };
 
   return (
-    <Screen title={trip.name ?? t('check.result.title')} isWhite actions={actions} footer={footer}>
+    <Screen title={trip.name ?? t('check.result.title')} isWhite actions={actions} footer={renderFooter()}>
       <ScrollBody>
         <CheckHeadline check={check} />
         <StatusBanners hasSyncBanner={false} />
@@ -77,11 +84,12 @@ const CheckResult = ({ trip, savedTrip }) => {
           <Banner tone="warning" icon="warning" message={t('check.route.stopsApart')} />
         )}
         <Column gap={6}>
-          <Row isSpread canWrap>
-            <AppText variant="label">{format.formatRelativeDay(trip.date)}</AppText>
-            <DataAgeLabel />
-          </Row>
-          <VehiclePicker vehicle={vehicle} onChange={setTriedVehicleId} />
+          <VehiclePicker
+            label={format.formatRelativeDay(trip.date)}
+            vehicle={vehicle}
+            onChange={setTriedVehicleId}
+          />
+          <DataAgeLabel />
         </Column>
         <PassingVehicles check={check} date={trip.date} vehicle={vehicle} onSelect={setTriedVehicleId} />
         <TripMap trip={trip} />

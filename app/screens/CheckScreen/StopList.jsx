@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -13,6 +13,7 @@ import { MAX_STOP_COUNT } from '../../domain/trips/places.js';
 import StopField from './StopField.jsx';
 import StopMenu from './StopMenu.jsx';
 import StopSuggestions from './StopSuggestions.jsx';
+import { useActiveStopScroll } from './useActiveStopScroll.js';
 
 const FIELD_MARKER_OFFSET = 12;
 
@@ -22,7 +23,7 @@ const StopList = ({ control, stopFields, recentPlaces, scrollViewRef }) => {
   const { fields, entries, activeIndex, setActiveIndex, setPlace, resolveStop, addStop } = stopFields;
   const [menuIndex, setMenuIndex] = useState(null);
   const date = useWatch({ control, name: 'date' });
-  const listTop = useRef(0);
+  const { handleListLayout, handleRowLayout } = useActiveStopScroll({ control, activeIndex, scrollViewRef });
 
   const openPinPicker = (index) => {
     Keyboard.dismiss();
@@ -33,13 +34,9 @@ const StopList = ({ control, stopFields, recentPlaces, scrollViewRef }) => {
     Keyboard.dismiss();
     setPlace(index, place);
   };
-  // The keyboard leaves room for the suggestions only when their field is at the top.
-  const scrollToField = (fieldTop) => {
-    if (Keyboard.isVisible()) scrollViewRef.current.scrollTo({ y: listTop.current + fieldTop - spacing.sm });
-  };
 
   return (
-    <View onLayout={({ nativeEvent }) => (listTop.current = nativeEvent.layout.y)}>
+    <View onLayout={handleListLayout}>
       <Row isSpread style={styles.header}>
         <AppText variant="label">{t('check.form.stops')}</AppText>
         <AppText variant="small">
@@ -49,10 +46,7 @@ const StopList = ({ control, stopFields, recentPlaces, scrollViewRef }) => {
       {fields.map(({ id }, index) => {
         const hasSuggestions = index === activeIndex && Boolean(entries[index]) && !entries[index].place;
         return (
-          <View
-            key={id}
-            onLayout={({ nativeEvent }) => hasSuggestions && scrollToField(nativeEvent.layout.y)}
-          >
+          <View key={id} onLayout={(event) => handleRowLayout(index, event)}>
             <TimelineRow
               number={index + 1}
               isFirst={index === 0}

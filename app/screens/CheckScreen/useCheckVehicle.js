@@ -9,7 +9,13 @@ export const useCheckVehicle = (control, isNewCheck) => {
   const { field } = useController({ control, name: 'vehicle_id' });
   const vehicles = useRecords('vehicles');
   const chosenVehicle = useRecord('vehicles', field.value);
-  const { vehicle: selectedVehicle } = useSelectedVehicle();
+  const { vehicle: selectedVehicle, selectVehicle } = useSelectedVehicle();
   const defaultVehicle = selectedVehicle ?? (vehicles.length === 1 ? vehicles[0] : null);
-  return { vehicle: chosenVehicle ?? (isNewCheck ? defaultVehicle : null), setVehicleId: field.onChange };
+
+  const setVehicleId = (vehicleId) => {
+    field.onChange(vehicleId);
+    // The form holds the choice, so a failure to store it loses only the next check's default.
+    if (isNewCheck) selectVehicle(vehicleId).catch(() => {});
+  };
+  return { vehicle: chosenVehicle ?? (isNewCheck ? defaultVehicle : null), setVehicleId };
 };

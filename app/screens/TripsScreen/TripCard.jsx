@@ -8,6 +8,7 @@ import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
 import Column from '../../components/Column.jsx';
 import Divider from '../../components/Divider.jsx';
+import FootNote from '../../components/FootNote.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import PendingMark from '../../components/PendingMark.jsx';
 import Plate from '../../components/Plate.jsx';
@@ -16,9 +17,11 @@ import Touchable from '../../components/Touchable.jsx';
 import { outcomeIcons } from '../../components/trips/outcomeIcons.js';
 import VehicleChoiceSheet from '../../components/VehicleChoiceSheet.jsx';
 import VerdictBadge from '../../components/verdict/VerdictBadge.jsx';
-import { spacing } from '../../constants/theme.js';
+import { palette, spacing } from '../../constants/theme.js';
+import { canBanStillCome, getZonesWithCode } from '../../domain/trips/tripCheck.js';
 import { useAccess } from '../../hooks/useAccess.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen.js';
 import { usePendingIds } from '../../hooks/usePendingIds.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useTripCheck } from '../../hooks/useTripCheck.js';
@@ -35,11 +38,13 @@ const TripCard = ({ trip }) => {
   const actions = useTripActions(trip);
   const isPending = usePendingIds('trips').has(trip.id);
   const hasVehicles = useRecords('vehicles').length > 0;
+  const isCompact = useIsCompactScreen();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
   const isPast = check.status === 'past';
   const worstVerdict = check.findings[0]?.verdict;
+  const hasRestriction = getZonesWithCode(check, 'restriction_notice').length > 0;
   const statusTitle = getCheckTitle(check, t);
   const details = [formatRelativeDay(trip.date), trip.route && t('trips.withRoute')]
     .filter(Boolean)
@@ -54,6 +59,7 @@ const TripCard = ({ trip }) => {
     return { icon: 'truck', title: t('common.vehiclePicker.title'), onPress };
   };
   const mainAction = getMainAction();
+  const isActionIconOnly = isCompact && Boolean(vehicle);
 
   return (
     <Card style={styles.card}>
@@ -73,13 +79,26 @@ const TripCard = ({ trip }) => {
           {!worstVerdict && !isPast && <Badge icon={outcomeIcons[check.status]} text={statusTitle} />}
         </Row>
         <StopLine stops={trip.stops} isMuted={isPast} />
+        {hasRestriction && <FootNote icon="warning-outline" text={t('verdict.warning.restriction')} />}
+        {canBanStillCome(check) && <FootNote icon="time-outline" text={t('check.result.banMayCome')} />}
         {isPending && <PendingMark />}
       </Touchable>
       <Divider />
       <Row gap={0} style={styles.footer}>
         <Row gap={0} isSpread canWrap style={styles.footerContent}>
           {vehicle && <Plate vehicle={vehicle} style={styles.plate} />}
-          {mainAction && <Button variant="link" style={styles.mainAction} {...mainAction} />}
+          {mainAction && !isActionIconOnly && (
+            <Button variant="link" style={styles.mainAction} {...mainAction} />
+          )}
+          {mainAction && isActionIconOnly && (
+            <IconButton
+              icon={mainAction.icon}
+              size={22}
+              color={palette.accent}
+              label={mainAction.title}
+              onPress={mainAction.onPress}
+            />
+          )}
         </Row>
         <IconButton
           icon="ellipsis-vertical"

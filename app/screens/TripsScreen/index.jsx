@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
@@ -81,7 +81,8 @@ const TripsScreen = ({ navigation }) => {
         stickySectionHeadersEnabled={false}
         initialNumToRender={INITIAL_ROW_COUNT}
         refreshControl={<SyncRefreshControl />}
-        ListHeaderComponent={StatusBanners}
+        ListHeaderComponent={<StatusBanners style={styles.banners} />}
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={<EmptyState icon="search" tone="neutral" title={t('trips.noMatch')} />}
         ListFooterComponent={
           <Column gap={spacing.sm}>
@@ -93,5 +94,11 @@ const TripsScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  // The list adds its gap after the header even when there is no banner.
+  header: { marginBottom: -spacing.md },
+  banners: { marginBottom: spacing.md },
+});
 
 export default TripsScreen;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { getInteriorPosition } from '../../../app/domain/geometry/interiorPosition.js';
 import { createRoute } from '../../../app/domain/trips/route.js';
-import { checkTrip, findPassingVehicles } from '../../../app/domain/trips/tripCheck.js';
+import { canBanStillCome, checkTrip, findPassingVehicles } from '../../../app/domain/trips/tripCheck.js';
 import { withStoredZoneIds } from '../../../app/domain/trips/tripZones.js';
 import { createVerdictLookup } from '../../../app/domain/verdictLookup.js';
 import { createZoneIndex } from '../../../app/domain/zoneIndex.js';
@@ -71,6 +71,18 @@ test.each([
 
 test('a check without a vehicle lists zones and gives no verdict', () => {
   expect(runCheck({}, null)).toMatchObject({ status: 'no_vehicle', findings: [{ verdict: null }] });
+});
+
+test('an allowed trip can still be banned while the notices of its day are not known', () => {
+  const zones = [buildZone({ has_daily_notices: true })];
+  const checkWithNoticesThrough = (noticesKnownThrough) =>
+    checkTrip({
+      trip: buildTrip(),
+      vehicle: buildVehicle(),
+      zoneIndex: createZoneIndex(zones),
+      verdictLookup: createVerdictLookup({ zones, noticesKnownThrough }),
+    });
+  expect(['2027-01-11', TEST_DATE].map(checkWithNoticesThrough).map(canBanStillCome)).toEqual([true, false]);
 });
 
 describe('legs', () => {

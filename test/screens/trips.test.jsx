@@ -1,0 +1,127 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import {
+  buildContract,
+  buildNotice,
+  buildRule,
+  buildTrip,
+  buildVehicle,
+  buildZone,
+} from '../support/builders.js';
+import { pressButton, submitCheck } from '../support/checkSteps.js';
+import { openSection, renderApp, syncApp } from '../support/renderApp.jsx';
+
+const content = {
+  zones: [buildZone()],
+  rules: [buildRule({ min_euro_standard: 6 })],
+  vehicles: [buildVehicle({ euro_standard: 5 }), buildVehicle({ id: 'vehicle-2', plate: 'TR-9000' })],
+};
+
+const openTrips = async (trips, contract) => {
+  const app = await renderApp({ contract, records: { ...content, trips } });
+  await openSection(app.user, 'Trips');
+  return app;
+};
+const chooseFromMenu = async (user, actionName) => {
+  await pressButton(user, 'Options for Berlin delivery');
+  await pressButton(user, actionName);
+};
+const confirmSave = async (user, buttonName) => {
+  await pressButton(user, buttonName);
+  await pressButton(user, 'Save');
+};
+const waitForServerTrips = (api, expectedTrips) =>
+  waitFor(() => expect(api.getRecords('trips')).toMatchObject(expectedTrips));
+
+test('the empty state leads to Check destination', async () => {
+  const { user } = await openTrips([]);
+  await pressButton(user, 'Check destination');
+  expect(screen.getByLabelText('Stop 1')).toBeOnTheScreen();
+});
+
+test("a trip's verdict follows a new ban", async () => {
+  const { api, runtime } = await openTrips([buildTrip({ vehicle_id: 'vehicle-2' })]);
+  expect(screen.getByText('Allowed')).toBeOnTheScreen();
+  api.putRecords('notices', [buildNotice()]);
+  await syncApp(runtime);
+  expect(screen.getByText('Blocked')).toBeOnTheScreen();
+});
+
+test('a trip without a vehicle asks for one', async () => {
+  const { user } = await openTrips([buildTrip({ vehicle_id: null })]);
+  await pressButton(user, 'Choose a vehicle');
+  await user.press(screen.getByRole('radio', { name: /^TR-4471/ }));
+  expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
+});
+
+test('a failing trip can be saved with a vehicle that would pass', async () => {
+  const { user, api } = await openTrips([buildTrip()]);
+  await pressButton(user, 'Check again');
+  await pressButton(user, /^1 vehicle would pass/);
+  expect(screen.getAllByRole('radio')).toHaveLength(1);
+  await user.press(screen.getByRole('radio', { name: /^TR-9000/ }));
+  await confirmSave(user, 'Save changes');
+  await waitForServerTrips(api, [{ id: 'trip-1', vehicle_id: 'vehicle-2' }]);
+});
+
+test('editing a trip for a later date says that its bans are not known, and saves over it', async () => {
+  const DatePicker = jest.fn(() => null);
+  const { user, api } = await renderApp({
+    records: { ...content, trips: [buildTrip()] },
+    services: { DatePicker },
+  });
+  await openSection(user, 'Trips');
+  await chooseFromMenu(user, 'Edit');
+  await user.press(screen.getByRole('radio', { name: 'Other date' }));
+  await act(async () => DatePicker.mock.lastCall[0].onChange('2027-02-01'));
+  await submitCheck(user);
+  await screen.findByRole('heading', { name: 'Not allowed' });
+  expect(screen.getByText(/^Bans for this day are not known yet/)).toBeOnTheScreen();
+  await confirmSave(user, 'Save changes');
+  await waitForServerTrips(api, [{ id: 'trip-1', date: '2027-02-01' }]);
+});
+
+test('a past trip has no verdict, and repeating it adds a trip for tomorrow', async () => {
+  const { user, api } = await openTrips([buildTrip({ date: '2027-01-04' })]);
+  expect(screen.getByRole('heading', { name: 'Past trips' })).toBeOnTheScreen();
+  expect(screen.queryByText('Not allowed')).toBeNull();
+  await pressButton(user, 'Repeat');
+  await submitCheck(user);
+  await confirmSave(user, 'Save trip');
+  await waitForServerTrips(api, [
+    { id: 'trip-1', date: '2027-01-04' },
+    { name: 'Berlin delivery', date: '2027-01-12' },
+  ]);
+});
+
+test('a deleted trip leaves the list', async () => {
+  const { user } = await openTrips([buildTrip()]);
+  await chooseFromMenu(user, 'Delete');
+  await pressButton(user, 'Delete');
+  expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
+});
+
+test('the shared text has the stops, the verdict with its reason and the disclaimer', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  const { user } = await openTrips([buildTrip()]);
+  await chooseFromMenu(user, 'Share as text');
+  const { message } = share.mock.lastCall[0];
+  expect(message).toContain('12 Jan 2027 · TR-4471');
+  expect(message).toContain(
+    '1. Berlin, Germany\n• Berlin (Inside): Not allowed\n  Emission standard too low',
+  );
+  expect(message).toContain('Not official');
+});
+
+test.each([
+  ["a driver on a colleague's trip", { role: 'driver', user_id: 'user-2' }],
+  [
+    'a manager with read-only access',
+    { status: 'past_due', access: 'read_only', read_only_until: '2027-01-15' },
+  ],
+])('%s can neither edit nor delete', async (_, contractFields) => {
+  const { user } = await openTrips([buildTrip()], buildContract(contractFields));
+  await pressButton(user, 'Options for Berlin delivery');
+  expect(screen.getByRole('button', { name: 'Share as text' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Edit|Delete)$/ })).toBeNull();
+});

@@ -1,0 +1,11 @@
+import { screen } from '@testing-library/react-native';
+
+export const pressButton = async (user, name) => user.press(await screen.findByRole('button', { name }));
+
+/** Pastes `text` into a stop field, which is added unless it is the first. */
+export async function enterStop(user, number, text) {
+  if (number > 1) await pressButton(user, 'Add a stop');
+  await user.paste(screen.getByLabelText(`Stop ${number}`), text);
+}
+
+export const submitCheck = (user) => pressButton(user, /^Check \d+ stops?$/);
