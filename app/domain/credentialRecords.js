@@ -19,3 +19,10 @@ export const isCredentialHeld = (credentials, candidate) =>
       credential.valid_from <= candidate.valid_from &&
       (!credential.valid_to || (Boolean(candidate.valid_to) && credential.valid_to >= candidate.valid_to)),
   );
+
+/** Whether `candidate` claims to be valid for life although one of `credentials` of its type expires. */
+export const isExpiryLikelyMissing = (credentials, candidate) =>
+  !candidate.valid_to &&
+  credentials.some(
+    (credential) => credential.valid_to && getCredentialKey(credential) === getCredentialKey(candidate),
+  );

@@ -1,9 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeLeadTime } from '../locales/verdictText.js';
 import { useRecords } from './useRecords.js';
-
-const describeLeadTime = (dayCount, t) =>
-  dayCount === 0 ? t('verdict.sameDay') : dayCount && t('verdict.leadTime', { count: dayCount });
 
 /**
  * Returns a function from a credential (or just its `kind`, `scheme_id` and `zone_id`) to

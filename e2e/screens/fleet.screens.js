@@ -11,7 +11,12 @@ for (const login of ['manager', 'large']) {
     await app.openSignedIn({ email: `${login}@example.com` });
     await app.openSection('Fleet');
     await captureScreen(page, `fleet-${login}`);
-    await captureScreen(page, `fleet-${login}-tasks`, { prepare: scrollToHeading(page, 'To do') });
+    await captureScreen(page, `fleet-${login}-tasks`, {
+      prepare: scrollToHeading(page, 'Missing credentials'),
+    });
+    await captureScreen(page, `fleet-${login}-expiring`, {
+      prepare: scrollToHeading(page, 'Expiring credentials'),
+    });
     await captureScreen(page, `fleet-${login}-losses`, { prepare: scrollToHeading(page, 'Coming up') });
     await page
       .getByRole('button', { name: /lose.? access/ })

@@ -1,7 +1,7 @@
 import { createAccount, createCredential, getLocalDate, getZoneId } from '../../dev/seed/index.mjs';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
-import { pickFile, pressButton } from '../support/fleetSteps.js';
+import { openVehicles, pickFile, pressButton } from '../support/fleetSteps.js';
 
 const MESSY_LIST = `Kennzeichen;Standort;Fahrzeugart;Schadstoffklasse;Kraftstoff;zGG;Erstzulassung
 TR 4471;Nord;SZM;EURO V;Diesel;40.000;01/03/2012
@@ -9,11 +9,6 @@ GÖ-AB 123;Nord;Lkw;;Diesel;74.900 kg;
 KR 5N218;Süd;Reisebus;Euro 6;CNG;19,5 t;
 HH-A 77;Süd;Auflieger;;;39.000;
 AB-123-CD;Süd;Transporter;;Elektro;3.500;2024-01-08`;
-
-const openVehicles = async (app, account) => {
-  await app.openSignedIn(account);
-  await app.openSection('Vehicles');
-};
 
 const createOneVehicleAccount = (pool, vehicle) =>
   createAccount({ pool, vehicles: [{ plate: 'TR-4471', ...vehicle }] });
@@ -89,6 +84,7 @@ test('field that a verdict asks for', async ({ app, page, server }) => {
   await app.openZone(account, 'nl-amsterdam-zez');
   await pressButton(page, /^Vehicle:/);
   await page.getByRole('radio', { name: /^TR-4471/ }).click();
+  await page.setViewportSize({ width: 320, height: 568 });
   await pressButton(page, 'Add it to the vehicle');
   await captureScreen(page, 'vehicle-requested-field');
 });

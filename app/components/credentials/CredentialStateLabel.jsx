@@ -43,9 +43,16 @@ const CredentialStateLabel = ({ credential, name }) => {
       style={name && [styles.strip, { backgroundColor: colors.tint, borderColor: colors.border }]}
     >
       <Icon name={icon} size={16} color={colors.text} style={styles.icon} />
-      <AppText variant="small" weight="semiBold" color={colors.text} style={styles.text}>
-        {name ? `${name} · ${getText()}` : getText()}
-      </AppText>
+      <Row gap={6} canWrap style={styles.texts}>
+        {Boolean(name) && (
+          <AppText variant="small" weight="semiBold" color={colors.text}>
+            {name}
+          </AppText>
+        )}
+        <AppText variant="small" weight={name ? 'regular' : 'semiBold'} color={colors.text}>
+          {getText()}
+        </AppText>
+      </Row>
     </Row>
   );
 };
@@ -53,7 +60,7 @@ const CredentialStateLabel = ({ credential, name }) => {
 const styles = StyleSheet.create({
   strip: { paddingVertical: 6, paddingHorizontal: 10, borderRadius: 10, borderWidth: 1 },
   icon: { marginTop: 1 },
-  text: { flex: 1 },
+  texts: { flex: 1, rowGap: 0 },
 });
 
 export default CredentialStateLabel;

@@ -16,10 +16,7 @@ const VerdictBar = ({ counts, style }) => {
   return (
     <View aria-hidden style={[styles.bar, style]}>
       {SEGMENT_TONES.filter((tone) => getToneCount(tone) > 0).map((tone) => (
-        <View
-          key={tone}
-          style={[styles.segment, { flexGrow: getToneCount(tone), backgroundColor: tones[tone].solid }]}
-        />
+        <View key={tone} style={[styles.segment, styles[tone], { flexGrow: getToneCount(tone) }]} />
       ))}
     </View>
   );
@@ -29,6 +26,10 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 3 },
   // One vehicle in 500 stays visible.
   segment: { height: 8, minWidth: 8, borderRadius: radii.pill },
+  // Only the share that may enter is filled, so that the bar reads without its colours.
+  success: { backgroundColor: tones.success.solid },
+  warning: { borderWidth: 1, borderColor: tones.warning.solid, backgroundColor: tones.warning.tint },
+  danger: { borderWidth: 1, borderColor: tones.danger.solid, backgroundColor: tones.danger.tint },
 });
 
 export default VerdictBar;

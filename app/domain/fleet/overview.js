@@ -4,7 +4,8 @@ import { getCredentialTasks } from './credentialTasks.js';
 import { getZoneAccess } from './zoneAccess.js';
 
 /**
- * Computes everything on the Fleet screen. Zones that the fewest vehicles may enter tomorrow come first.
+ * Computes everything on the Fleet screen. Zones where tomorrow's ban stops vehicles come first, then
+ * those that the fewest may enter.
  * @returns {{ zoneSummaries: { zone: object, today: object, tomorrow: object }[],
  *   credentialTasks: import('./credentialTasks.js').CredentialTask[],
  *   accessLosses: import('./accessLosses.js').AccessLoss[] }}
@@ -19,6 +20,7 @@ export const getFleetOverview = ({ vehicles, zones, verdictLookup, today }) => {
     }))
     .sort(
       (first, second) =>
+        second.tomorrow.counts.blocked - first.tomorrow.counts.blocked ||
         first.tomorrow.counts.allowed - second.tomorrow.counts.allowed ||
         first.zone.name.localeCompare(second.zone.name),
     );

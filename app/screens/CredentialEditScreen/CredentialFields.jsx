@@ -1,10 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import DateField from '../../components/DateField.jsx';
 import FormField from '../../components/FormField.jsx';
 import FormTextField from '../../components/FormTextField.jsx';
-import Row from '../../components/Row.jsx';
 import { isValidPeriod } from '../../domain/credentialRecords.js';
 import CredentialTypeField from './CredentialTypeField.jsx';
 
@@ -24,28 +22,26 @@ const CredentialFields = ({ control }) => {
         name="type"
         rules={{ required: t('credentials.error.type') }}
       />
-      <Row align="flex-start" canWrap>
-        <FormField
-          component={DateField}
-          control={control}
-          name="valid_from"
-          rules={{ deps: 'valid_to' }}
-          label={t('credentials.validFrom')}
-          style={styles.date}
-        />
-        <FormField
-          component={DateField}
-          control={control}
-          name="valid_to"
-          rules={{ validate: validatePeriod }}
-          label={t('credentials.validTo')}
-          placeholder={t('credentials.state.noExpiry')}
-          hint={t('credentials.validToHint')}
-          minDate={validFrom}
-          isClearable
-          style={styles.date}
-        />
-      </Row>
+
+      <FormField
+        component={DateField}
+        control={control}
+        name="valid_from"
+        rules={{ deps: 'valid_to' }}
+        label={t('credentials.validFrom')}
+      />
+      <FormField
+        component={DateField}
+        control={control}
+        name="valid_to"
+        rules={{ validate: validatePeriod }}
+        label={t('credentials.validTo')}
+        placeholder={t('credentials.state.noExpiry')}
+        hint={t('credentials.validToHint')}
+        minDate={validFrom}
+        isClearable
+      />
+
       <FormTextField
         control={control}
         name="label"
@@ -57,9 +53,5 @@ const CredentialFields = ({ control }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 200 },
-});
 
 export default CredentialFields;

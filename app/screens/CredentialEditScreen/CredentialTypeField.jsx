@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.jsx';
-import Banner from '../../components/Banner.jsx';
 import CredentialMark from '../../components/CredentialMark.jsx';
 import FieldFrame, { fieldBoxStyles } from '../../components/FieldFrame.jsx';
 import Icon from '../../components/Icon.jsx';
+import ListRow from '../../components/ListRow.jsx';
 import ModalSheet from '../../components/ModalSheet.jsx';
 import Touchable from '../../components/Touchable.jsx';
 import { palette, spacing } from '../../constants/theme.js';
@@ -50,11 +50,13 @@ const CredentialTypeField = ({ value, onChange, error }) => {
         <Icon name="chevron-down" size={18} />
       </Touchable>
       {Boolean(purchaseUrl) && (
-        <Banner
-          title={t('credentials.notBoughtYet')}
-          message={leadTimeText}
-          actionTitle={t('verdict.getCredential')}
-          onAction={() => openLink(purchaseUrl)}
+        <ListRow
+          role="link"
+          icon="cart-outline"
+          title={t('credentials.officialSite')}
+          subtitle={leadTimeText}
+          trailingIcon="open-outline"
+          onPress={() => openLink(purchaseUrl)}
         />
       )}
       {isSheetOpen && (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext.jsx';
-import { isCredentialHeld } from '../../domain/credentialRecords.js';
+import { isCredentialHeld, isExpiryLikelyMissing } from '../../domain/credentialRecords.js';
 import { useEditRunner } from '../../hooks/useEditRunner.js';
 import { useEdits } from '../../hooks/useEdits.js';
 import { useVerdictLookup } from '../../hooks/useVerdictLookup.js';
@@ -16,8 +16,23 @@ export const useCredentialActions = () => {
   const updateCredential = (credential) =>
     runEdit(() => saveRecord('credentials', credential), t('credentials.saved'));
 
+  // A forgotten expiry date would keep the verdict at "Allowed" after the credential has lapsed.
+  const confirmNoExpiry = () =>
+    askConfirmation({
+      icon: 'calendar-outline',
+      title: t('credentials.noExpiry.title'),
+      message: t('credentials.noExpiry.message'),
+      confirmTitle: t('credentials.state.noExpiry'),
+      cancelTitle: t('credentials.noExpiry.addDate'),
+    });
+
   /** A vehicle that already holds the credential for the whole period gets no duplicate. */
-  const addCredential = (fields, vehicles) => {
+  const addCredential = async (fields, vehicles) => {
+    const needsConfirmation = vehicles.some(({ id }) =>
+      isExpiryLikelyMissing(getVehicleCredentials(id), fields),
+    );
+    if (needsConfirmation && !(await confirmNoExpiry())) return false;
+
     const records = vehicles
       .filter(({ id }) => !isCredentialHeld(getVehicleCredentials(id), fields))
       .map(({ id }) => ({ ...fields, id: createId(), vehicle_id: id }));

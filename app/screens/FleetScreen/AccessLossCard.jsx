@@ -10,6 +10,7 @@ import PlateList from '../../components/PlateList.jsx';
 import Row from '../../components/Row.jsx';
 import { palette } from '../../constants/theme.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen.js';
 
 const lossStyles = {
   ban: { tone: 'danger', icon: 'ban' },
@@ -22,6 +23,7 @@ const AccessLossCard = ({ loss }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormat();
+  const isCompact = useIsCompactScreen();
   const { type, zone, date, vehicles } = loss;
   const text = t(`fleet.loss.${type}`, { count: vehicles.length, date: formatDate(date) });
 
@@ -39,7 +41,7 @@ const AccessLossCard = ({ loss }) => {
         </Column>
         <Icon name="chevron-forward" size={18} color={palette.textMuted} />
       </Row>
-      <PlateList vehicles={vehicles} maxCount={2} />
+      <PlateList vehicles={vehicles} maxCount={isCompact ? 1 : 2} />
     </Card>
   );
 };

@@ -15,6 +15,7 @@ import { useAccess } from '../../hooks/useAccess.js';
 import { useCredentialDescriber } from '../../hooks/useCredentialDescriber.js';
 import { useDays } from '../../hooks/useDays.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useVerdictLookup } from '../../hooks/useVerdictLookup.js';
 
@@ -27,6 +28,7 @@ const CredentialTaskCard = ({ task }) => {
   const openLink = useOpenLink();
   const { today } = useDays();
   const { formatDate } = useFormat();
+  const isCompact = useIsCompactScreen();
   const { canEditVehicles } = useAccess();
   const { getZone } = useVerdictLookup();
   const { type, credential, vehicles, zoneIds, expiresOn } = task;
@@ -63,7 +65,7 @@ const CredentialTaskCard = ({ task }) => {
           <AppText variant="small">{detail}</AppText>
         </Column>
       </Row>
-      <PlateList vehicles={vehicles} maxCount={2} />
+      <PlateList vehicles={vehicles} maxCount={isCompact ? 1 : 2} />
       {Boolean(leadTimeText) && <FootNote icon="hourglass-outline" text={leadTimeText} />}
       <Row gap={spacing.sm} canWrap>
         {Boolean(purchaseUrl) && (

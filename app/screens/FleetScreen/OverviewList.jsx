@@ -36,7 +36,7 @@ const OverviewHeader = ({ overview }) => {
   );
 };
 
-/** Each section starts with its first few entries, so that all three are within reach. */
+/** Each section starts with its first few entries, so that the later sections are within reach. */
 const OverviewList = ({ overview }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -51,6 +51,9 @@ const OverviewList = ({ overview }) => {
     />
   );
   const hasZones = zoneSummaries.length > 0;
+  const missingTasks = credentialTasks.filter(({ type }) => type === 'missing');
+  const expiringTasks = credentialTasks.filter(({ type }) => type === 'expiring');
+  const renderTask = ({ item }) => <CredentialTaskCard task={item} />;
 
   const sections = [
     {
@@ -61,13 +64,22 @@ const OverviewList = ({ overview }) => {
       renderItem: ({ item }) => <ZoneAccessCard summary={item} />,
       footer: !hasZones && noZonesBanner,
     },
+    hasZones && {
+      key: 'missing',
+      title: t('fleet.missingCredentials'),
+      entries: missingTasks,
+      renderItem: renderTask,
+      footer: missingTasks.length === 0 && (
+        <AppText variant="small">{t('fleet.noMissingCredentials')}</AppText>
+      ),
+    },
     {
-      key: 'tasks',
-      title: t('fleet.toDo'),
-      entries: credentialTasks,
-      renderItem: ({ item }) => <CredentialTaskCard task={item} />,
-      footer: credentialTasks.length === 0 && (
-        <AppText variant="small">{t(hasZones ? 'fleet.noTasks' : 'fleet.noExpiringCredentials')}</AppText>
+      key: 'expiring',
+      title: t('fleet.expiringCredentials'),
+      entries: expiringTasks,
+      renderItem: renderTask,
+      footer: expiringTasks.length === 0 && (
+        <AppText variant="small">{t('fleet.noExpiringCredentials')}</AppText>
       ),
     },
     hasZones && {

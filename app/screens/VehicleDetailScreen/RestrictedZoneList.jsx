@@ -1,11 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import Column from '../../components/Column.jsx';
 import DaySwitch from '../../components/DaySwitch.jsx';
 import VerdictGroupList from '../../components/fleet/VerdictGroupList.jsx';
 import VerdictRow from '../../components/fleet/VerdictRow.jsx';
+import Row from '../../components/Row.jsx';
 import SectionLabel from '../../components/SectionLabel.jsx';
+import { spacing } from '../../constants/theme.js';
 import { getRestrictedZones } from '../../domain/fleet/zoneAccess.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useOpenZone } from '../../hooks/useOpenZone.js';
@@ -26,16 +29,22 @@ const RestrictedZoneList = ({ vehicle, children }) => {
     () =>
       getRestrictedZones({ vehicle, zones, date, verdictLookup })
         .map((entry) => ({ ...entry, id: entry.zone.id }))
+        // A slug starts with the country code, so this groups the zones by country.
         .sort((first, second) => (first.zone.slug < second.zone.slug ? -1 : 1)),
     [vehicle, zones, date, verdictLookup],
   );
 
   const renderZone = ({ zone, verdict }) => (
-    <VerdictRow name={zone.name} vehicle={vehicle} verdict={verdict} onPress={() => openZone(zone.id, date)}>
-      <AppText weight="semiBold">
-        {zone.name}
-        <AppText variant="small">{` · ${formatCountry(zone.country)}`}</AppText>
-      </AppText>
+    <VerdictRow
+      name={zone.name}
+      vehicle={vehicle}
+      verdict={verdict}
+      onPress={() => openZone(zone.id, date, vehicle.id)}
+    >
+      <Row gap={spacing.sm} align="baseline" canWrap style={styles.names}>
+        <AppText weight="semiBold">{zone.name}</AppText>
+        <AppText variant="caption">{formatCountry(zone.country)}</AppText>
+      </Row>
     </VerdictRow>
   );
 
@@ -61,5 +70,9 @@ const RestrictedZoneList = ({ vehicle, children }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  names: { rowGap: 0 },
+});
 
 export default RestrictedZoneList;

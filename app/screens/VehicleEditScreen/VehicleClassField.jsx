@@ -26,7 +26,7 @@ const VehicleClassField = ({ label, value, onChange }) => {
         onPress={() => onChange(vehicleClass)}
         style={[optionStyles.option, styles.option, isSelected && optionStyles.selected]}
       >
-        <Icon name={vehicleClassIcons[vehicleClass]} size={26} color={color} />
+        <Icon name={vehicleClassIcons[vehicleClass]} size={26} color={color} style={styles.icon} />
         <AppText
           variant="small"
           weight={isSelected ? 'semiBold' : 'medium'}
@@ -41,7 +41,7 @@ const VehicleClassField = ({ label, value, onChange }) => {
 
   return (
     <FieldFrame label={label}>
-      <Row gap={6} canWrap role="radiogroup" aria-label={label}>
+      <Row gap={6} align="stretch" canWrap role="radiogroup" aria-label={label}>
         {VEHICLE_CLASSES.map(renderOption)}
       </Row>
     </FieldFrame>
@@ -49,6 +49,7 @@ const VehicleClassField = ({ label, value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
+  icon: { height: 28, justifyContent: 'center' },
   option: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_TARGET,

@@ -32,6 +32,8 @@ const VehicleForm = ({ initialVehicle, storedVehicle, focusField, isDraft }) => 
   const { scrollRef, recordOffset, scrollToFirstError } = useFieldScroll(focusField);
   const weightUnit = useSettings().settings.weight_unit;
   const [vehicleId] = useState(() => initialVehicle?.id ?? createId());
+  // Fixed at mount, so that the form does not change while it slides away after saving or deleting.
+  const [wasStored] = useState(Boolean(storedVehicle));
   const otherVehicleCount = useRecords('vehicles').filter(({ id }) => id !== vehicleId).length;
 
   const { control, handleSubmit, trigger, formState } = useForm({
@@ -70,7 +72,7 @@ const VehicleForm = ({ initialVehicle, storedVehicle, focusField, isDraft }) => 
       />
     );
   };
-  const canDelete = canEditVehicles && initialVehicle && storedVehicle;
+  const canDelete = canEditVehicles && wasStored && storedVehicle;
 
   return (
     <Screen
@@ -90,12 +92,13 @@ const VehicleForm = ({ initialVehicle, storedVehicle, focusField, isDraft }) => 
           focusField={focusField}
           onGroupLayout={recordOffset}
         />
-        {storedVehicle && <CredentialList vehicleId={vehicleId} variant="outlined" />}
-        {!storedVehicle && canEditVehicles && !isOverLimit && (
+        {wasStored && <CredentialList vehicleId={vehicleId} variant="outlined" />}
+        {!wasStored && canEditVehicles && !isOverLimit && (
           <Button
             variant="dashed"
             icon="add"
             title={t('vehicles.saveAndAddCredential')}
+            isDisabled={formState.isSubmitting}
             onPress={() =>
               submitForm(() => navigation.replace('CredentialEdit', { vehicleIds: [vehicleId] }))
             }

@@ -9,18 +9,19 @@ export const useFieldScroll = (focusField) => {
   const scrollRef = useRef(null);
   const offsetsByField = useRef({});
 
-  const scrollToField = (field) =>
-    scrollRef.current?.scrollTo({ y: Math.max(0, offsetsByField.current[field] - spacing.lg) });
+  const scrollToField = (field, { animated }) =>
+    scrollRef.current?.scrollTo({ y: Math.max(0, offsetsByField.current[field] - spacing.lg), animated });
 
   const recordOffset = (fields, offset) => {
     const isFirstLayout = !(fields[0] in offsetsByField.current);
     for (const field of fields) offsetsByField.current[field] = offset;
-    if (isFirstLayout && fields.includes(focusField)) scrollToField(focusField);
+    if (isFirstLayout && fields.includes(focusField)) scrollToField(focusField, { animated: false });
   };
 
   const scrollToFirstError = (errors) => {
     const offsets = offsetsByField.current;
-    scrollToField(Object.keys(errors).sort((first, second) => offsets[first] - offsets[second])[0]);
+    const [firstField] = Object.keys(errors).sort((first, second) => offsets[first] - offsets[second]);
+    scrollToField(firstField, { animated: true });
   };
 
   return { scrollRef, recordOffset, scrollToFirstError };

@@ -21,7 +21,7 @@ const actionStyles = {
 /** One row of the file: the vehicle as it was read, or why it was not. */
 const PreviewRow = ({ row }) => {
   const { t } = useTranslation();
-  const { formatDate, formatList, formatVehicle } = useFormat();
+  const { formatDate, formatVehicle } = useFormat();
   const getErrorText = useImportErrorText();
   const { action, plate, vehicle, errors, changedFields } = row;
   const details = [
@@ -42,7 +42,7 @@ const PreviewRow = ({ row }) => {
       {changedFields && (
         <AppText variant="small" color={palette.accent}>
           {t('vehicleImport.changedFields', {
-            fields: formatList(changedFields.map((field) => t(`vehicles.field.${field}`))),
+            fields: changedFields.map((field) => t(`vehicles.field.${field}`)).join(', '),
           })}
         </AppText>
       )}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
@@ -11,7 +11,7 @@ const SelectionFooter = ({ selection, shownVehicles }) => {
   const navigation = useNavigation();
   const { selectedIds, vehicleIds, setSelectedIds, stop } = selection;
   const areAllSelected = shownVehicles.every(({ id }) => selectedIds.has(id));
-  useBackButton(stop);
+  useBackButton(stop, useIsFocused());
 
   const toggleAll = () =>
     setSelectedIds(new Set(areAllSelected ? [] : [...selectedIds, ...shownVehicles.map(({ id }) => id)]));

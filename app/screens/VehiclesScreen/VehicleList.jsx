@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import EmptyState from '../../components/EmptyState.jsx';
 import { scrollBodyProps } from '../../components/ScrollBody.jsx';
 import StatusBanners from '../../components/StatusBanners.jsx';
 import SyncRefreshControl from '../../components/SyncRefreshControl.jsx';
+import { spacing } from '../../constants/theme.js';
 import { usePendingIds } from '../../hooks/usePendingIds.js';
 import { useVerdictLookup } from '../../hooks/useVerdictLookup.js';
 import VehicleCard from './VehicleCard.jsx';
@@ -39,12 +40,19 @@ const VehicleList = ({ vehicles, selectedIds, onPress, onLongPress }) => {
       renderItem={renderVehicle}
       keyboardDismissMode="on-drag"
       refreshControl={<SyncRefreshControl />}
-      ListHeaderComponent={StatusBanners}
+      ListHeaderComponent={<StatusBanners style={styles.banners} />}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         <EmptyState icon="search" tone="neutral" title={t('common.vehiclePicker.noMatch')} />
       }
     />
   );
 };
+
+const styles = StyleSheet.create({
+  // Cancels the list's gap, so that the header takes no space while it has no banner.
+  header: { marginBottom: -spacing.md },
+  banners: { marginBottom: spacing.md },
+});
 
 export default VehicleList;

@@ -59,6 +59,20 @@ describe('counts', () => {
     expect(summary.tomorrow.counts).toMatchObject({ allowed: 0, blocked: 2 });
   });
 
+  test('a zone with a ban tomorrow comes before one that fewer vehicles may enter', () => {
+    const { zoneSummaries } = getOverview({
+      zones: [buildZone({ required_credential: 'badge' }), buildZone({ id: 'zone-2' })],
+      notices: [
+        buildNotice({
+          zone_id: 'zone-2',
+          effective_date: TOMORROW,
+          vehicle_filters: [{ euro_standard_lt: 6 }],
+        }),
+      ],
+    });
+    expect(zoneSummaries.map(({ zone }) => zone.id)).toEqual(['zone-2', 'zone-1']);
+  });
+
   test('an exemption does not count as allowed', () => {
     const records = {
       rules: [buildRule({ min_euro_standard: 6 })],

@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildCredential,
+  buildCredentialScheme,
+  buildRule,
+  buildVehicle,
+  buildZone,
+} from '../support/builders.js';
+import { renderSection } from '../support/vehicleSteps.js';
+
+const buildFleet = (vehicleCount) =>
+  Array.from({ length: vehicleCount }, (_, index) =>
+    buildVehicle({ id: `vehicle-${index}`, plate: `TR-${index}` }),
+  );
+
+const renderFleet = ({ zone, ...records }) =>
+  renderSection('Fleet', {
+    records: {
+      vehicles: buildFleet(2),
+      zones: [buildZone(zone)],
+      watched_zones: [{ id: 'zone-1' }],
+      ...records,
+    },
+  });
+
+test('a credential that 500 vehicles lack is one task, with its link and lead time', async () => {
+  await renderFleet({
+    vehicles: buildFleet(500),
+    zone: { required_credential: 'badge' },
+    credential_schemes: [buildCredentialScheme()],
+  });
+
+  expect(screen.getByText('Missing for 500 vehicles')).toBeOnTheScreen();
+  expect(screen.getByText('+498')).toBeOnTheScreen();
+  expect(screen.getByText('Allow 7 days to get it.')).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: 'Official site: Green badge' })).toBeOnTheScreen();
+});
+
+test('renewing an expiring credential without an end date asks first', async () => {
+  const credentials = [
+    buildCredential({ vehicle_id: 'vehicle-0', scheme_id: 'de-green-badge', valid_to: '2027-01-20' }),
+  ];
+  const { press, runtime } = await renderFleet({
+    credentials,
+    credential_schemes: [buildCredentialScheme()],
+  });
+
+  await press('Add renewal');
+  await press('Save credential');
+  await press('Add the date');
+
+  expect(runtime.getRecords('credentials')).toHaveLength(1);
+});
+
+test('a future loss of access opens the verdicts of that date', async () => {
+  const { press, user } = await renderFleet({
+    rules: [buildRule({ fuels_allowed: ['electric'], valid_from: '2030-01-01' })],
+  });
+
+  await press('Berlin, 2 vehicles lose access on 1 Jan 2030');
+  expect(screen.getByRole('button', { name: /^TR-0, Not allowed/ })).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('radio', { name: 'Today' }));
+  expect(screen.getByRole('button', { name: 'TR-0, Allowed' })).toBeOnTheScreen();
+});
