@@ -59,17 +59,20 @@ async function findCorrections(pool, span) {
  */
 export async function findNameMatches(pool, spans, country) {
   if (spans.length === 0) return [];
-  const matches = await findExactMatches(pool, spans);
-  const finalSpans = spans.filter(
-    ({ isFinal, isWhole, field }) => isFinal && isWhole && !field.hasStreetWord,
-  );
-  const isSpelledRight = matches.some(
+  const finalSpans = spans
+    .filter(({ isFinal, isWhole, field }) => isFinal && isWhole && !field.hasStreetWord)
+    .slice(0, MAX_INEXACT_SPAN_COUNT);
+  const [exactMatches, ...completions] = await Promise.all([
+    findExactMatches(pool, spans),
+    ...finalSpans.map((span) => findCompletions(pool, span, country)),
+  ]);
+  const isSpelledRight = exactMatches.some(
     ({ span, locality }) => finalSpans.includes(span) && locality.population >= MIN_CORRECTION_POPULATION,
   );
-  for (const span of finalSpans.slice(0, MAX_INEXACT_SPAN_COUNT)) {
-    matches.push(...(await findCompletions(pool, span, country)));
-    if (!isSpelledRight) matches.push(...(await findCorrections(pool, span)));
-  }
+  const corrections = isSpelledRight
+    ? []
+    : await Promise.all(finalSpans.map((span) => findCorrections(pool, span)));
+  const matches = [exactMatches, ...completions, ...corrections].flat();
   return matches.filter(({ locality }) => !country || locality.country === country);
 }
 

@@ -23,8 +23,10 @@ function removeDuplicates(results) {
 export async function geocode(pool, text) {
   const query = parseQuery(text);
   const spans = listNameSpans(query);
-  const matches = await findNameMatches(pool, spans, query.country);
-  const postcodes = await findPostcodes(pool, query.postcodes, query.country);
+  const [matches, postcodes] = await Promise.all([
+    findNameMatches(pool, spans, query.country),
+    findPostcodes(pool, query.postcodes, query.country),
+  ]);
   const candidates = rankCandidates(matches, { query, spans, postcodes });
   const streetResults = await searchStreets(pool, {
     query,

@@ -71,7 +71,7 @@ function listFieldSpans(field) {
   const spans = [];
   for (let start = 0; start < field.tokens.length; start += 1) {
     const followsModifier = NAME_MODIFIERS.has(getWord(field.tokens[start - 1]));
-    // In "Pinstone St Sheffield", St is no saint.
+    // Only at the start of a field: in "Pinstone St Sheffield", St means street.
     if (followsModifier && start === 1) continue;
     for (let end = start + 1; end <= Math.min(field.tokens.length, start + MAX_SPAN_WORD_COUNT); end += 1) {
       const isOnlyFiller =
