@@ -1,15 +1,23 @@
-import { useLocales } from 'expo-localization';
-import { useLayoutEffect } from 'react';
-import { pickLanguage } from '../domain/languages.js';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import i18n from '../locales/i18n.js';
-import { useSettings } from './useSettings.js';
+import { useDataStore } from './useDataStore.js';
+import { useLanguageChoice } from './useLanguageChoice.js';
 
-/** Shows the app in the user's chosen language, or in the device's. Mount it once. */
+/** Shows the app in the chosen language, and moves a pending choice into the settings. Mount it once. */
 export const useAppLanguage = () => {
-  const deviceLanguage = pickLanguage(useLocales());
-  const { settings } = useSettings();
-  const language = settings.follows_device_language ? deviceLanguage : settings.language;
+  const { language, pendingChoice, setChoice } = useLanguageChoice();
+  // `followDeviceSettings` writes the device's language when a sync ends, so the choice is written after it.
+  const canSaveChoice = useDataStore(
+    (state) => pendingChoice !== null && state.hasSynced && state.isCacheComplete && !state.isSyncing,
+  );
+  // After a storage failure the choice stays pending, and the next sync repeats the attempt.
+  const savePendingChoice = useEffectEvent(() => setChoice(pendingChoice).catch(() => {}));
+
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
+
+  useEffect(() => {
+    if (canSaveChoice) savePendingChoice();
+  }, [canSaveChoice]);
 };

@@ -1,13 +1,27 @@
-/** The app's links: `zoneahead://magic?code=`, `invite?code=`, `alerts` and `zones/<id>`. */
-export const linking = {
-  prefixes: ['zoneahead://'],
-  config: {
-    initialRouteName: 'Main',
-    screens: {
-      MagicLink: 'magic',
-      Invite: 'invite',
-      ZoneDetail: 'zones/:zoneId',
-      Main: { screens: { Alerts: 'alerts' } },
-    },
-  },
+import { useMemo } from 'react';
+import { useAccess } from '../hooks/useAccess.js';
+import { useSession } from '../hooks/useSession.js';
+
+const screens = {
+  MagicLink: 'magic',
+  Invite: 'invite',
+  ZoneDetail: 'zones/:zoneId',
+  Main: { screens: { Alerts: 'alerts' } },
+};
+
+export const linking = { prefixes: ['zoneahead://'], config: { initialRouteName: 'Main', screens } };
+
+/**
+ * The app's links: `zoneahead://magic?code=`, `invite?code=`, `alerts` and `zones/<id>`. A link that
+ * launches the app opens above the session's first screen, so that Back has a target.
+ */
+export const useLinking = () => {
+  const { status } = useSession();
+  const { level } = useAccess();
+  const signedInRouteName = level === 'locked' ? 'Contract' : 'Main';
+  const initialRouteName = status === 'signed_in' ? signedInRouteName : 'SignIn';
+  return useMemo(
+    () => ({ prefixes: ['zoneahead://'], config: { initialRouteName, screens } }),
+    [initialRouteName],
+  );
 };
