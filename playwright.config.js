@@ -31,7 +31,7 @@ module.exports = defineConfig({
       name: 'screens',
       testDir: 'e2e/screens',
       testMatch: '*.screens.js',
-      use: { deviceScaleFactor: 2, hasSampleData: true },
+      use: { deviceScaleFactor: Number(process.env.SCREEN_SCALE ?? 1), hasSampleData: true },
     },
   ],
 });

@@ -29,14 +29,16 @@ const describeFilter = (filter, context) =>
     .map(([condition, describeCondition]) => describeCondition(filter[condition], context))
     .join(', ');
 
-/** "Trucks, Vans · Diesel, over 3.5 t". An empty `classes` list means every class. */
+/** "Trucks, Vans · Diesel, over 3.5 t", with several filters on a line each. An empty `classes` list means every class. */
 export const describeVehicleScope = ({ classes = [], filters }, context) => {
   const hasAllClasses = classes.length === 0 || classes.length === VEHICLE_CLASSES.length;
   const parts = [
     !hasAllClasses && listClasses(classes, context),
-    filters?.map((filter) => describeFilter(filter, context)).join(' / '),
+    filters?.map((filter) => describeFilter(filter, context)).join('\n'),
   ];
-  return parts.filter(Boolean).join(' · ') || context.t('zone.filter.allVehicles');
+  return (
+    parts.filter(Boolean).join(filters?.length > 1 ? '\n' : ' · ') || context.t('zone.filter.allVehicles')
+  );
 };
 
 /** "At least Euro 6". */

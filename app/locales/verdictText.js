@@ -16,7 +16,7 @@ export const getVerdictHours = (verdict) => {
   const timeWindows = verdict.reasons
     .filter((reason) => FAILING_STATUSES.includes(getReasonStatus(reason)))
     .map(({ rule, notice }) => (rule ?? notice).time_window);
-  return timeWindows.length > 0 && timeWindows.every(Boolean) ? [...new Set(timeWindows)].join('; ') : null;
+  return timeWindows.length > 0 && timeWindows.every(Boolean) ? [...new Set(timeWindows)].join('\n') : null;
 };
 
 const describeRuleFailure = (rule, title, t) => ({

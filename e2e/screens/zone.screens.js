@@ -20,7 +20,7 @@ const createScroller = (page, text) => async () => {
   await page
     .getByText(text)
     .first()
-    .evaluate((element) => element.scrollIntoView());
+    .evaluate((element) => element.scrollIntoView({ container: 'nearest' }));
 };
 
 test('zone with a ban', async ({ app, page }) => {

@@ -1,7 +1,12 @@
 import 'react-native-gesture-handler/jestSetup';
 
-// react-native-maps calls TurboModuleRegistry.getEnforcing('RNMapsAirModule') on import.
+// These modules call TurboModuleRegistry.getEnforcing on import.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ __esModule: true, default: {} }));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -16,3 +21,4 @@ jest.mock('expo-localization', () => ({
   useCalendars: () => [{ timeZone: 'Europe/Berlin' }],
 }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })) }));
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));

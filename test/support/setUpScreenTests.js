@@ -2,11 +2,15 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// The drawer library reads React Native's deprecated InteractionManager on import, in every test file.
+const LIBRARY_WARNINGS = [
+  // The drawer reads it on import.
+  'InteractionManager has been deprecated',
+  // The bottom sheet looks for a native view, and the test renderer has none.
+  "Couldn't find the scrollable node handle id",
+];
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith('InteractionManager has been deprecated'))
-    printWarning(message, ...details);
+  if (!LIBRARY_WARNINGS.some((text) => String(message).startsWith(text))) printWarning(message, ...details);
 };
 
 // 18:05 local time on the day before the builders' TEST_DATE, so that TEST_DATE is "tomorrow".

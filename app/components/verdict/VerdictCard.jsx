@@ -14,7 +14,7 @@ const VerdictCard = ({ verdict, vehicle, zoneId, date }) => {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormat();
   const { tone } = verdictStyles[verdict.status];
-  const subtitle = [formatRelativeDay(date), getVerdictHours(verdict)].filter(Boolean).join(' · ');
+  const subtitle = [formatRelativeDay(date), getVerdictHours(verdict)].filter(Boolean).join('\n');
   return (
     <View style={[styles.card, { backgroundColor: tones[tone].tint }]}>
       <VerdictHeadline verdict={verdict} subtitle={subtitle} style={styles.headline} />

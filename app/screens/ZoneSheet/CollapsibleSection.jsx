@@ -6,6 +6,7 @@ import Divider from '../../components/Divider.jsx';
 import ListRow from '../../components/ListRow.jsx';
 import { spacing } from '../../constants/theme.js';
 
+// react-native-collapsible is pinned to 1.6.1, because 1.6.2 gives a section that starts open no height.
 const CollapsibleSection = ({ icon, title, itemCount, isInitiallyOpen = false, children }) => {
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   return (

@@ -29,7 +29,7 @@ const NoticeText = ({ notice }) => {
       {isLifted && <ZoneStatusBadge status="lifted" />}
       <AppText style={isLifted && styles.lifted}>{notice.summary}</AppText>
       {!isLifted && (
-        <AppText variant="small">{[notice.time_window, end, scope].filter(Boolean).join(' · ')}</AppText>
+        <AppText variant="small">{[notice.time_window, end, scope].filter(Boolean).join('\n')}</AppText>
       )}
       <AppText variant="caption">
         {t('zone.notices.published', {
