@@ -1,0 +1,55 @@
+const { version } = require('./package.json');
+
+const APP_ID = process.env.APP_ID ?? 'com.zoneahead.app';
+const ACCENT_COLOR = '#1D4ED8';
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+module.exports = {
+  name: 'ZoneAhead',
+  slug: 'zoneahead',
+  scheme: 'zoneahead',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  primaryColor: ACCENT_COLOR,
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: ACCENT_COLOR,
+    },
+    // A restored copy of the edit queue would replay old edits on another phone.
+    allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: '#FFFFFF' },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'de', 'fr', 'es', 'it', 'nl', 'pl', 'ro', 'cs'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'ZoneAhead uses your location only to centre the map.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    'expo-background-task',
+    '@react-native-community/datetimepicker',
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    ['./plugins/withGoogleMapsKeyCheck.js', { apiKey: googleMapsApiKey }],
+    './plugins/withBundledTiles.js',
+    './plugins/withAsyncStorageSize.js',
+    // Uploads source maps in release builds, which needs a Sentry account.
+    ...(process.env.SENTRY_ORG ? ['@sentry/react-native/expo'] : []),
+  ],
+};

@@ -1,0 +1,9 @@
+const { name, version } = require('../app.config.js');
+
+module.exports = {
+  name,
+  version,
+  slug: 'zoneahead-preview',
+  platforms: ['web'],
+  web: { favicon: '../assets/icon.png' },
+};
