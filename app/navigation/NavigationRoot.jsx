@@ -6,7 +6,7 @@ import { useAppLanguage } from '../hooks/useAppLanguage.js';
 import { useRuntimeLifecycle } from '../hooks/useRuntimeLifecycle.js';
 import { useSession } from '../hooks/useSession.js';
 import RootStack from './RootStack.jsx';
-import { linking } from './linking.js';
+import { useLinking } from './linking.js';
 
 const navigationTheme = {
   ...DefaultTheme,
@@ -22,6 +22,7 @@ const navigationTheme = {
 const NavigationRoot = () => {
   useRuntimeLifecycle();
   useAppLanguage();
+  const linking = useLinking();
   const { status } = useSession();
   if (status === 'loading') return null;
   return (

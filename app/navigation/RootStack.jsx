@@ -39,19 +39,31 @@ const gatedScreensBySection = {
   Fleet: { FleetZone: FleetZoneScreen },
 };
 
+/** A mailed link can be opened in any state of the session. */
+const linkScreens = (
+  <>
+    <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
+    <Stack.Screen name="Invite" component={InviteScreen} />
+  </>
+);
+
+/** These work under any contract. Contract is first, so a locked account starts on it. */
+const accountScreens = (
+  <>
+    <Stack.Screen name="Contract" component={ContractScreen} />
+    <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+    {linkScreens}
+  </>
+);
+
 const signedOutScreens = (
   <Stack.Group navigationKey="signed-out">
     <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
-    <Stack.Screen name="Invite" component={InviteScreen} />
+    {linkScreens}
   </Stack.Group>
 );
 
-const lockedScreens = (
-  <Stack.Group navigationKey="locked">
-    <Stack.Screen name="Contract" component={ContractScreen} />
-  </Stack.Group>
-);
+const lockedScreens = <Stack.Group navigationKey="locked">{accountScreens}</Stack.Group>;
 
 const contractScreens = (
   <Stack.Group navigationKey="contract">
@@ -66,10 +78,9 @@ const contractScreens = (
         ))}
       </Stack.Group>
     ))}
-    <Stack.Screen name="Contract" component={ContractScreen} />
     <Stack.Screen name="NotSaved" component={NotSavedScreen} />
-    <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
     <Stack.Screen name="About" component={AboutScreen} />
+    {accountScreens}
   </Stack.Group>
 );
 

@@ -9,8 +9,6 @@ const screens = {
   Main: { screens: { Alerts: 'alerts' } },
 };
 
-export const linking = { prefixes: ['zoneahead://'], config: { initialRouteName: 'Main', screens } };
-
 /**
  * The app's links: `zoneahead://magic?code=`, `invite?code=`, `alerts` and `zones/<id>`. A link that
  * launches the app opens above the session's first screen, so that Back has a target.

@@ -36,7 +36,7 @@ export const credits = [
   {
     id: 'london',
     attribution: 'Contains National Statistics and Ordnance Survey data © Crown copyright and database right',
-    licence: 'Open Government Licence',
+    licence: 'OGL v3.0',
     url: 'https://data.london.gov.uk',
   },
 ];
