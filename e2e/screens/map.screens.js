@@ -15,7 +15,7 @@ test('map overview', async ({ app, page }) => {
 });
 
 test('map search', async ({ app, page }) => {
-  await app.openSignedIn(MANAGER);
+  await app.openSignedIn({ email: 'driver@example.com' });
   await page.getByRole('searchbox').fill('London');
   await page.getByRole('button', { name: /Town/ }).first().waitFor();
   await captureScreen(page, 'map-search');

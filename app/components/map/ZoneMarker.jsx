@@ -12,7 +12,7 @@ const markerColors = {
   ban: { fill: tones.danger.text, content: palette.textInverse },
 };
 
-/** The mark of one zone, or of a cluster of `zoneCount` zones whose worst status is `status`. */
+/** The mark of one zone, or of a cluster of `zoneCount` zones that have `status`. */
 const ZoneMarker = ({ status, zoneCount = 1, size = getZoneMarkerSize(status, zoneCount) }) => {
   const { fill, content } = markerColors[status];
   return (

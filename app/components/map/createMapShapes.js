@@ -5,8 +5,8 @@ const OUTLINE_DASH_PATTERN = [7, 4];
 const LEG_DASH_PATTERN = [5, 6];
 
 // Hexadecimal alpha suffixes for the theme's #RRGGBB colours.
-const FILL_ALPHA = '29';
-const SELECTED_FILL_ALPHA = '47';
+const FILL_ALPHA = '21';
+const SELECTED_FILL_ALPHA = '38';
 
 const getStrokeWidth = (zone, isSelected) => (zone.type === 'highway' ? 4 : 2) + (isSelected ? 1 : 0);
 

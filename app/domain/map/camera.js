@@ -9,7 +9,7 @@ export const MAX_ZOOM = 14;
 export const PAN_BOUNDS = [-11, 34.5, 32, 70];
 
 /** The part of Europe that has zones. */
-export const EUROPE_FOCUS = { bounds: [-6, 40, 21, 58] };
+export const EUROPE_FOCUS = { bounds: [-4, 41, 17, 56] };
 
 const FOCUS_INSET = 28;
 const MIN_FOCUS_SIZE = 60;

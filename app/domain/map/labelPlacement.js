@@ -1,40 +1,11 @@
 import { getZoomLevel } from './camera.js';
 import { getLabelSize, isLabelKindShown } from './labelMetrics.js';
 import { projectPoint } from './projection.js';
+import { createBox, findCollision, getBoxesAround } from './screenBoxes.js';
 
 // Each label is a native view, so their number is capped.
 const MAX_LABEL_COUNT = 60;
 const MARKER_CLEARANCE_DP = 16;
-
-const createBox = (x, y, { width, height }) => ({
-  x,
-  y,
-  left: x - width / 2,
-  right: x + width / 2,
-  top: y - height / 2,
-  bottom: y + height / 2,
-});
-
-const findCollision = ({ left, right, top, bottom }, boxes) => {
-  // The inner loop of label placement: an indexed loop avoids a function call per box.
-  for (let index = 0; index < boxes.length; index += 1) {
-    const box = boxes[index];
-    if (box.top < bottom && box.bottom > top && box.left < right && box.right > left) return box;
-  }
-  return null;
-};
-
-/** Positions below, right of, left of and above `marker`. */
-const getBoxesAround = (marker, size) => {
-  const distanceX = marker.right - marker.x + size.width / 2 + 1;
-  const distanceY = marker.bottom - marker.y + size.height / 2 + 1;
-  return [
-    createBox(marker.x, marker.y + distanceY, size),
-    createBox(marker.x + distanceX, marker.y, size),
-    createBox(marker.x - distanceX, marker.y, size),
-    createBox(marker.x, marker.y - distanceY, size),
-  ];
-};
 
 const getCandidateBoxes = (kind, { x, y }, size, markerBoxes) => {
   const centredBox = createBox(x, y, size);

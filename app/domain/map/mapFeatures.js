@@ -2,6 +2,7 @@ import { getViewBounds, getZoomLevel } from './camera.js';
 import { placeLabels } from './labelPlacement.js';
 import { getMapShapes } from './mapShapes.js';
 import { POINT_MARKER_SIZE } from './markerMetrics.js';
+import { separateMarkers } from './markerPlacement.js';
 import { getZoneMarkers } from './zoneMarkers.js';
 
 // Features are prepared beyond the edge of the view, so that they are in place during the next pan.
@@ -32,7 +33,10 @@ export const getMapFeatures = ({
   const level = getZoomLevel(camera.zoom);
   const viewBounds = getViewBounds(camera, size, SHAPE_MARGIN_DP);
   const { polygons, line } = getMapShapes({ scene, linePath, level, viewBounds });
-  const zoneMarkers = getZoneMarkers(scene, level, getViewBounds(camera, size, MARKER_MARGIN_DP));
+  const zoneMarkers = separateMarkers(
+    getZoneMarkers(scene, level, getViewBounds(camera, size, MARKER_MARGIN_DP)),
+    camera.zoom,
+  );
   const labels = placeLabels({
     labels: labelSource
       .findLabels(level, getViewBounds(camera, size, LABEL_MARGIN_DP))

@@ -2,42 +2,34 @@ import Supercluster from 'supercluster';
 
 import { getZoneMarkerSize } from './markerMetrics.js';
 import { getWorldSize } from './projection.js';
-import { STATUS_ORDER } from './zoneScene.js';
 
 const MIN_TAPPABLE_SIZE_DP = 36;
-const CLUSTER_RADIUS_DP = 46;
+/** Worst status first. Each is clustered on its own, so that a red count is a count of bans. */
+const CLUSTER_RADII_DP = { ban: 30, notice: 30, normal: 42 };
 
 /** A ban or notice has a marker at every size, because colour alone must not carry the status. */
 const needsMarker = ({ status, shape }, level) =>
   status !== 'normal' || shape.baseSize * 2 ** level < MIN_TAPPABLE_SIZE_DP;
 
-/** One index per level, because a zone leaves the clusters at the level where it becomes tappable. */
-const createClusterIndex = (entries, level) =>
-  new Supercluster({
-    minZoom: level,
-    maxZoom: level,
-    radius: CLUSTER_RADIUS_DP,
-    extent: getWorldSize(0),
-    nodeSize: 8,
-  }).load(
-    entries
-      .filter((entry) => needsMarker(entry, level))
-      // Supercluster seeds clusters in input order, so each ban collects its neighbours.
-      .sort((first, second) => STATUS_ORDER.indexOf(second.status) - STATUS_ORDER.indexOf(first.status))
-      .map((entry) => ({
-        properties: entry,
-        geometry: { type: 'Point', coordinates: [entry.shape.anchor.lng, entry.shape.anchor.lat] },
-      })),
-  );
+const toFeature = (entry) => ({
+  properties: entry,
+  geometry: { type: 'Point', coordinates: [entry.shape.anchor.lng, entry.shape.anchor.lat] },
+});
 
-const getWorstStatus = (entries) =>
-  STATUS_ORDER[entries.reduce((rank, entry) => Math.max(rank, STATUS_ORDER.indexOf(entry.status)), 0)];
+/** Clusters are built per level, because a zone leaves them at the level where it becomes tappable. */
+const createClusterLayers = (entries, level) =>
+  Object.entries(CLUSTER_RADII_DP).map(([status, radius]) => {
+    const options = { minZoom: level, maxZoom: level, radius, extent: getWorldSize(0), nodeSize: 8 };
+    const features = entries
+      .filter((entry) => entry.status === status && needsMarker(entry, level))
+      .map(toFeature);
+    return { status, index: new Supercluster(options).load(features), markersById: new Map() };
+  });
 
-const createMarker = ({ properties, geometry }, clusterIndex) => {
+const createMarker = ({ properties, geometry }, { status, index }) => {
   const entries = properties.cluster
-    ? clusterIndex.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties)
+    ? index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties)
     : [properties];
-  const status = getWorstStatus(entries);
   const [lng, lat] = geometry.coordinates;
   return {
     key: `${entries[0].zone.id}:${entries.length}:${status}`,
@@ -48,18 +40,12 @@ const createMarker = ({ properties, geometry }, clusterIndex) => {
   };
 };
 
-/**
- * The status markers within `viewBounds` at zoom `level`. Markers that would overlap are merged into
- * one, which has the worst status of its `entries`.
- */
-export const getZoneMarkers = (scene, level, viewBounds) => {
-  const { clusterIndex, markersById } = (scene.clustersByLevel[level] ??= {
-    clusterIndex: createClusterIndex(scene.entries, level),
-    markersById: new Map(),
-  });
-  return clusterIndex.getClusters(viewBounds, level).map((feature) => {
-    const id = feature.properties.cluster_id ?? feature.properties.zone.id;
-    if (!markersById.has(id)) markersById.set(id, createMarker(feature, clusterIndex));
-    return markersById.get(id);
-  });
-};
+/** The markers within `viewBounds` at zoom `level`, worst status first. Each stands for its `entries`. */
+export const getZoneMarkers = (scene, level, viewBounds) =>
+  (scene.clustersByLevel[level] ??= createClusterLayers(scene.entries, level)).flatMap((layer) =>
+    layer.index.getClusters(viewBounds, level).map((feature) => {
+      const id = feature.properties.cluster_id ?? feature.properties.zone.id;
+      if (!layer.markersById.has(id)) layer.markersById.set(id, createMarker(feature, layer));
+      return layer.markersById.get(id);
+    }),
+  );

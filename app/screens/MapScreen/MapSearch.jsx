@@ -8,11 +8,13 @@ import PlaceSuggestions from '../../components/places/PlaceSuggestions.jsx';
 import Row from '../../components/Row.jsx';
 import { COMPACT_FONT_SCALE, palette, shadows, spacing, typography } from '../../constants/theme.js';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch.js';
+import { useUnreadAlertCount } from '../../hooks/useUnreadAlertCount.js';
+import { useUnreadAlertCount } from '../../hooks/useUnreadAlertCount.js';
 
 const MenuButton = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unreadCount = 0;
+  const unreadCount = useUnreadAlertCount();
   const label = [t('common.openMenu'), unreadCount > 0 && t('common.unreadCount', { count: unreadCount })];
   const openMenu = () => {
     Keyboard.dismiss();
@@ -71,7 +73,6 @@ const MapSearch = ({ height, isSearching, onSearchingChange, onSelect, onClear }
           onFocus={() => changeQuery(query)}
           onSubmitEditing={submitSearch}
           autoCorrect={false}
-          selectTextOnFocus
           enterKeyHint="search"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.input}

@@ -22,6 +22,7 @@ const ZoneChooser = ({ title, message, zoneIds, date, onSelect, onClose }) => {
   const hasVehicles = useRecords('vehicles').length > 0 && hasFeature('verdicts');
 
   const zones = zoneIds.map(getZone).filter(Boolean);
+  const hasSeveralCountries = zones.some((zone) => zone.country !== zones[0].country);
   const items = getZoneItems({ zones, notices, date }).map((item) => ({
     ...item,
     verdict: hasVehicles && vehicle ? getVerdict({ vehicle, zoneId: item.zone.id, date }) : null,
@@ -33,7 +34,12 @@ const ZoneChooser = ({ title, message, zoneIds, date, onSelect, onClose }) => {
       {hasVehicles && <VehiclePicker vehicle={vehicle} onChange={selectVehicle} />}
       <RowGroup variant="outlined">
         {sortWorstFirst(items).map((item) => (
-          <ZoneRow key={item.zone.id} {...item} hasCountry onPress={() => onSelect(item.zone.id)} />
+          <ZoneRow
+            key={item.zone.id}
+            {...item}
+            hasCountry={hasSeveralCountries}
+            onPress={() => onSelect(item.zone.id)}
+          />
         ))}
       </RowGroup>
       <DataAgeLabel />
