@@ -51,7 +51,7 @@ const SelectField = ({
           doneText={t('common.done')}
           pickerProps={{ accessibilityLabel: label }}
           touchableWrapperProps={{
-            role: 'combobox',
+            accessibilityRole: 'combobox',
             'aria-label': label,
             'aria-valuetext': selectedOption?.title,
             style: pickerStyles.viewContainer,
