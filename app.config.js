@@ -42,6 +42,7 @@ module.exports = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/withoutPushEntitlement.js',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
     'expo-background-task',
     '@react-native-community/datetimepicker',

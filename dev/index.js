@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import App from '../App.js';
+import { attachAlerts } from '../app/alerts/attachAlerts.js';
 import { createContractService } from '../app/api/contractService.js';
 import { createGeocoder } from '../app/api/geocoder.js';
 import { createApiClient } from '../app/api/httpClient.js';
@@ -7,9 +8,11 @@ import i18n from '../app/locales/i18n.js';
 import { createRuntime } from '../app/store/runtime.js';
 import { createFakeContractService } from './fakeContract.js';
 import './preview.css';
+import { backgroundTask } from './standIns/backgroundTask.js';
 import BrowserDatePicker from './standIns/BrowserDatePicker.jsx';
 import { files } from './standIns/files.js';
 import { createLeafletMapView } from './standIns/LeafletMapView.jsx';
+import { notifications } from './standIns/notifications.js';
 import { secureStore } from './standIns/secureStore.js';
 import { storage } from './standIns/storage.js';
 
@@ -30,11 +33,13 @@ const services = {
   storage,
   secureStore,
   files,
+  notifications,
+  backgroundTask,
   MapView: createLeafletMapView({ tileBaseUrl: `${apiUrl}/tiles` }),
   DatePicker: BrowserDatePicker,
 };
 
-const runtime = createRuntime(services);
+const runtime = attachAlerts(createRuntime(services), services);
 
 // For the browser's console, and for the screenshot command to switch the language.
 globalThis.preview = { runtime, i18n };

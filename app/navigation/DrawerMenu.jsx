@@ -9,6 +9,7 @@ import Logo from '../components/Logo.jsx';
 import { spacing } from '../constants/theme.js';
 import { getRequiredTier } from '../domain/access.js';
 import { useAccess } from '../hooks/useAccess.js';
+import { useUnreadAlertCount } from '../hooks/useUnreadAlertCount.js';
 import DrawerAccountCard from './DrawerAccountCard.jsx';
 import DrawerItem from './DrawerItem.jsx';
 import { sections } from './sections.js';
@@ -17,6 +18,7 @@ const DrawerMenu = ({ state, navigation }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { hasFeature, isManager } = useAccess();
+  const unreadCount = useUnreadAlertCount();
   const visibleSections = Object.entries(sections).filter(
     ([, { isForManagers }]) => isManager || !isForManagers,
   );
@@ -40,6 +42,7 @@ const DrawerMenu = ({ state, navigation }) => {
               icon={icon}
               isActive={state.routes[state.index].name === name}
               requiredTier={feature && !hasFeature(feature) ? getRequiredTier(feature) : null}
+              unreadCount={name === 'Alerts' ? unreadCount : 0}
               onPress={() => openSection(name)}
             />
           </Fragment>

@@ -1,5 +1,6 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
+import { useState } from 'react';
 import { palette } from '../constants/theme.js';
 import { FeedbackProvider } from '../context/FeedbackContext.jsx';
 import { useAppLanguage } from '../hooks/useAppLanguage.js';
@@ -7,6 +8,7 @@ import { useRuntimeLifecycle } from '../hooks/useRuntimeLifecycle.js';
 import { useSession } from '../hooks/useSession.js';
 import RootStack from './RootStack.jsx';
 import { useLinking } from './linking.js';
+import { useNotificationPress } from './useNotificationPress.js';
 
 const navigationTheme = {
   ...DefaultTheme,
@@ -22,11 +24,20 @@ const navigationTheme = {
 const NavigationRoot = () => {
   useRuntimeLifecycle();
   useAppLanguage();
-  const linking = useLinking();
   const { status } = useSession();
+  const linking = useLinking();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationPress(navigationRef, isReady);
+
+  const handleReady = () => {
+    setIsReady(true);
+    SplashScreen.hide();
+  };
+
   if (status === 'loading') return null;
   return (
-    <NavigationContainer theme={navigationTheme} linking={linking} onReady={SplashScreen.hide}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking} onReady={handleReady}>
       <FeedbackProvider>
         <RootStack />
       </FeedbackProvider>

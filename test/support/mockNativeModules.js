@@ -17,6 +17,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
+  getCalendars: () => [{ timeZone: null }],
   useLocales: () => [{ languageCode: 'en' }],
   useCalendars: () => [{ timeZone: 'Europe/Berlin' }],
 }));

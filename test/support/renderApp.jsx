@@ -1,5 +1,6 @@
 import { act, render, screen, userEvent, within } from '@testing-library/react-native';
 import App from '../../App.js';
+import { attachAlerts } from '../../app/alerts/attachAlerts.js';
 import { createContractService } from '../../app/api/contractService.js';
 import { createApiClient } from '../../app/api/httpClient.js';
 import NativeDatePicker from '../../app/native/NativeDatePicker.jsx';
@@ -7,6 +8,7 @@ import NativeMapView from '../../app/native/NativeMapView.jsx';
 import { createRuntime } from '../../app/store/runtime.js';
 import { createFakeGeocoder } from '../fakeGeocoder.js';
 import { FAKE_TOKEN, createFakeApi } from './fakeApi.js';
+import { createFakeNotifications } from './fakeNotifications.js';
 import { createMemorySecureStore, createMemoryStorage } from './memoryStorage.js';
 
 /**
@@ -29,18 +31,20 @@ export async function renderApp({
     storage: createMemoryStorage(),
     secureStore: createMemorySecureStore(isSignedIn ? { token: FAKE_TOKEN } : {}),
     files: { pickTextFile: jest.fn(async () => null), shareTextFile: jest.fn(async () => {}) },
+    notifications: createFakeNotifications(),
+    backgroundTask: { register: async () => {} },
     MapView: NativeMapView,
     DatePicker: NativeDatePicker,
     ...serviceOverrides,
   };
-  const runtime = createRuntime(services);
+  const runtime = attachAlerts(createRuntime(services), services);
   render(<App services={services} runtime={runtime} />);
   await syncApp(runtime);
   return { api, services, runtime, user: userEvent.setup() };
 }
 
-/** Runs a sync and renders its result. */
-export const syncApp = (runtime) => act(() => runtime.sync());
+/** Runs a sync, updates the notifications and renders the result. */
+export const syncApp = (runtime) => act(() => runtime.alerts.syncAndUpdate());
 
 /** Opens a section, such as "Vehicles", from the drawer. */
 export async function openSection(user, name) {

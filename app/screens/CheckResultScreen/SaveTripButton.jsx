@@ -6,6 +6,7 @@ import Button from '../../components/Button.jsx';
 import ModalSheet from '../../components/ModalSheet.jsx';
 import { useFeedback } from '../../context/FeedbackContext.jsx';
 import { withStoredZoneIds } from '../../domain/trips/tripZones.js';
+import { useAlertPermission } from '../../hooks/useAlertPermission.js';
 import { useEdits } from '../../hooks/useEdits.js';
 import { useZoneIndex } from '../../hooks/useZoneIndex.js';
 import TripNameForm from './TripNameForm.jsx';
@@ -16,6 +17,7 @@ const SaveTripButton = ({ trip, savedTrip, name, vehicleId }) => {
   const navigation = useNavigation();
   const zoneIndex = useZoneIndex();
   const { saveRecord, createId } = useEdits();
+  const { requestPermissionOnce } = useAlertPermission();
   const { showToast } = useFeedback();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // One id for all attempts, so that a second press cannot create a second trip.
@@ -28,6 +30,7 @@ const SaveTripButton = ({ trip, savedTrip, name, vehicleId }) => {
     setIsSheetOpen(false);
     showToast(t('trips.saved'));
     navigation.popTo('Main', { screen: 'Trips' });
+    await requestPermissionOnce();
   };
 
   return (

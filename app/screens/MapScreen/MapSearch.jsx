@@ -9,7 +9,6 @@ import Row from '../../components/Row.jsx';
 import { COMPACT_FONT_SCALE, palette, shadows, spacing, typography } from '../../constants/theme.js';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch.js';
 import { useUnreadAlertCount } from '../../hooks/useUnreadAlertCount.js';
-import { useUnreadAlertCount } from '../../hooks/useUnreadAlertCount.js';
 
 const MenuButton = () => {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import IconButton from '../../components/IconButton.jsx';
 import { palette, radii } from '../../constants/theme.js';
 import { useAccess } from '../../hooks/useAccess.js';
+import { useAlertPermission } from '../../hooks/useAlertPermission.js';
 import { useEditRunner } from '../../hooks/useEditRunner.js';
 import { useEdits } from '../../hooks/useEdits.js';
 import { useRecord } from '../../hooks/useRecord.js';
@@ -14,16 +15,25 @@ const WatchButton = ({ zone }) => {
   const { hasFeature, canEdit } = useAccess();
   const { saveRecord, deleteRecord } = useEdits();
   const runEdit = useEditRunner();
+  const { requestPermissionOnce } = useAlertPermission();
   const isWatched = Boolean(useRecord('watched_zones', zone.id));
   const isLocked = !hasFeature('watchlist');
   const { name } = zone;
+
+  const watchZone = async () => {
+    const isSaved = await runEdit(
+      () => saveRecord('watched_zones', { id: zone.id }),
+      t('zone.watchAdded', { name }),
+    );
+    if (isSaved) await requestPermissionOnce();
+  };
 
   const toggleWatch = () => {
     // Above the tier, the watchlist shows the locked view with its explanation.
     if (isLocked) navigation.navigate('Watchlist');
     else if (isWatched)
       runEdit(() => deleteRecord('watched_zones', zone.id), t('zone.watchRemoved', { name }));
-    else runEdit(() => saveRecord('watched_zones', { id: zone.id }), t('zone.watchAdded', { name }));
+    else watchZone();
   };
 
   return (

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+
+import { listAlerts } from '../domain/alerts/alertList.js';
+import { useDays } from './useDays.js';
+import { useRecords } from './useRecords.js';
+import { useRelevantZones } from './useRelevantZones.js';
+
+/** Returns tomorrow's alerts and then today's, each newest first. */
+export const useAlerts = () => {
+  const notices = useRecords('notices');
+  const alertReads = useRecords('alert_reads');
+  const relevantZones = useRelevantZones();
+  const { today } = useDays();
+  return useMemo(
+    () => listAlerts({ notices, alertReads, relevantZones, today }),
+    [notices, alertReads, relevantZones, today],
+  );
+};

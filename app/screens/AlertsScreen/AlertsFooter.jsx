@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Column from '../../components/Column.jsx';
+import ResultFootNotes from '../../components/fleet/ResultFootNotes.jsx';
+import FootNote from '../../components/FootNote.jsx';
+import ListRow from '../../components/ListRow.jsx';
+import RowGroup from '../../components/RowGroup.jsx';
+import { useRecords } from '../../hooks/useRecords.js';
+import { useIsTomorrowKnown } from './useIsTomorrowKnown.js';
+
+const AlertsFooter = ({ hasAlertsTomorrow = false }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isTomorrowKnown = useIsTomorrowKnown();
+  const count = useRecords('watched_zones').length;
+  return (
+    <Column>
+      {count > 0 && (
+        <RowGroup>
+          <ListRow
+            icon="eye-outline"
+            title={t('alerts.watchlist.title')}
+            subtitle={t('alerts.watchlist.count', { count })}
+            onPress={() => navigation.navigate('Watchlist')}
+          />
+        </RowGroup>
+      )}
+      {hasAlertsTomorrow && !isTomorrowKnown && (
+        <FootNote icon="hourglass-outline" text={t('alerts.moreMayCome')} />
+      )}
+      <ResultFootNotes />
+    </Column>
+  );
+};
+
+export default AlertsFooter;

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../components/Card.jsx';
+import EmptyState from '../../components/EmptyState.jsx';
+import ListRow from '../../components/ListRow.jsx';
+import OpenMapButton from '../../components/alerts/OpenMapButton.jsx';
+import { useDataStore } from '../../hooks/useDataStore.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { useIsTomorrowKnown } from './useIsTomorrowKnown.js';
+
+/** Says that tomorrow has no alert, and how much the data knows. Without `isFullScreen` it is a card. */
+const NoRestrictions = ({ isFullScreen = false }) => {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const isTomorrowKnown = useIsTomorrowKnown();
+  const hasWatchedZones = useRecords('watched_zones').length > 0;
+  const time = formatDateTime(useDataStore((state) => state.lastSyncedAt));
+
+  const icon = isTomorrowKnown ? 'notifications-outline' : 'time-outline';
+  const title = t('alerts.empty.title');
+  const message = t(isTomorrowKnown ? 'alerts.empty.known' : 'alerts.empty.notKnownYet', { time });
+
+  if (!isFullScreen) {
+    return (
+      <Card>
+        <ListRow icon={icon} title={title} subtitle={message} />
+      </Card>
+    );
+  }
+  if (hasWatchedZones) return <EmptyState icon={icon} title={title} message={message} />;
+  return (
+    <EmptyState icon="notifications-outline" title={title} message={t('alerts.empty.nothingWatched')}>
+      <OpenMapButton />
+    </EmptyState>
+  );
+};
+
+export default NoRestrictions;
