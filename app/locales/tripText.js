@@ -25,15 +25,19 @@ export const describeRelation = ({ relation, distanceMeters }, { t, format }) =>
   return relation === 'crosses' ? position : `${position} · ${relationText}`;
 };
 
-/** Returns what a check did and did not look at. */
-export const describeCheckScope = ({ stops, route }, { t, format }) => {
-  if (!route) return [t(stops.length > 1 ? 'check.result.notTraced' : 'check.result.singleStop')];
-  return [
-    t('check.result.traced'),
-    route.untracedMeters > 0 &&
+/** Returns the reasons, if any, why a check's route may not be the road that is driven. */
+export const describeRouteWarnings = ({ stops, route }, { t, format }) =>
+  [
+    route?.untracedMeters > 0 &&
       t('check.route.gaps', { distance: format.formatDistance(route.untracedMeters) }),
-    stops.length > 1 && stops.some(({ isOnRoute }) => !isOnRoute) && t('check.result.notTraced'),
+    route && stops.some(({ isOnRoute }) => !isOnRoute) && t('check.route.stopsApart'),
   ].filter(Boolean);
+
+/** Returns what a check did and did not look at. */
+export const describeCheckScope = ({ stops, route }, t) => {
+  if (!route) return [t(stops.length > 1 ? 'check.result.notTraced' : 'check.result.singleStop')];
+  const hasUntracedLeg = stops.length > 1 && stops.some(({ isOnRoute }) => !isOnRoute);
+  return [t('check.result.traced'), hasUntracedLeg && t('check.result.notTraced')].filter(Boolean);
 };
 
 /** Returns the name that a new trip is offered. */
@@ -74,7 +78,12 @@ export const formatTripText = (trip, check, context) => {
       ...describeHits(legHits),
     ]),
     check.route && describeSection(t('check.route.title'), check.route.hits, t('check.route.noZones')),
-    [...describeCheckScope(check, context), t('common.dataFrom', { time: syncTime }), t('common.disclaimer')],
+    [
+      ...describeRouteWarnings(check, context),
+      ...describeCheckScope(check, t),
+      t('common.dataFrom', { time: syncTime }),
+      t('common.disclaimer'),
+    ],
   ];
   return paragraphs
     .filter(Boolean)

@@ -94,6 +94,17 @@ test('a past trip has no verdict, and repeating it adds a trip for tomorrow', as
   ]);
 });
 
+test('a trip that cannot be stored keeps its form open with the error', async () => {
+  const { user, services } = await openTrips([buildTrip({ date: '2027-01-04' })]);
+  await pressButton(user, 'Repeat');
+  await submitCheck(user);
+  jest.spyOn(services.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
+  jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  await confirmSave(user, 'Save trip');
+  expect(await screen.findByText('That did not work. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Trip name')).toHaveDisplayValue('Berlin delivery');
+});
+
 test('a deleted trip leaves the list', async () => {
   const { user } = await openTrips([buildTrip()]);
   await chooseFromMenu(user, 'Delete');

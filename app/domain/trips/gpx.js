@@ -5,6 +5,8 @@ import { RouteError } from './routeError.js';
 /** A ten-hour recording at one point a second is about 10 MB. */
 export const MAX_GPX_MEGABYTES = 20;
 export const MAX_GPX_BYTES = MAX_GPX_MEGABYTES * 1024 * 1024;
+/** GPX nests about 8 deep, and the parser takes quadratic time in the depth. */
+const MAX_DEPTH = 64;
 const CHUNK_LENGTH = 128 * 1024;
 
 const getLocalName = (tagName) => tagName.slice(tagName.indexOf(':') + 1).toLowerCase();
@@ -30,7 +32,8 @@ const createGpxParser = (text, content) => {
     {
       onopentag(tagName, attributes) {
         const name = getLocalName(tagName);
-        if (openTags.length === 0 && name !== 'gpx') throw new RouteError('not_gpx');
+        if (openTags.length === 0 ? name !== 'gpx' : openTags.length > MAX_DEPTH)
+          throw new RouteError('not_gpx');
         openTags.push(name);
         content.hasRoot = true;
         content.isComplete = false;

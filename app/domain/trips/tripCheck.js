@@ -28,17 +28,19 @@ export const checkTrip = ({ trip, vehicle, today = trip.date, zoneIndex, verdict
       ...hit,
       verdict: hasVerdicts ? verdictLookup.getVerdict({ vehicle, zoneId: hit.zone.id, date }) : null,
     }));
+  const sortWorstFirst = (hits) =>
+    hasVerdicts ? hits.sort((first, second) => compareVerdicts(first.verdict, second.verdict)) : hits;
 
   const tripZones = getTripZones(trip, zoneIndex);
   const stops = tripZones.stops.map((entry) => ({
     ...entry,
-    hits: addVerdicts(entry.hits),
+    hits: sortWorstFirst(addVerdicts(entry.hits)),
     legHits: addVerdicts(entry.legHits),
   }));
   const route = tripZones.route && { ...tripZones.route, hits: addVerdicts(tripZones.route.hits) };
 
-  const findings = [...new Map(listHits({ stops, route }).map((hit) => [hit.zone.id, hit])).values()];
-  if (hasVerdicts) findings.sort((first, second) => compareVerdicts(first.verdict, second.verdict));
+  const hitsByZone = new Map(listHits({ stops, route }).map((hit) => [hit.zone.id, hit]));
+  const findings = sortWorstFirst([...hitsByZone.values()]);
   return { status: getCheckStatus({ isPast, vehicle, findings }), stops, route, findings };
 };
 

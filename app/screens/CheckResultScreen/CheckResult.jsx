@@ -19,7 +19,7 @@ import { useDays } from '../../hooks/useDays.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useShareTrip } from '../../hooks/useShareTrip.js';
 import { useTripCheck } from '../../hooks/useTripCheck.js';
-import { describeCheckScope, getDefaultTripName } from '../../locales/tripText.js';
+import { describeCheckScope, describeRouteWarnings, getDefaultTripName } from '../../locales/tripText.js';
 import CheckHeadline from './CheckHeadline.jsx';
 import CheckTimeline from './CheckTimeline.jsx';
 import PassingVehicles from './PassingVehicles.jsx';
@@ -80,9 +80,9 @@ const CheckResult = ({ trip, savedTrip }) => {
         {trip.date > tomorrow && (
           <Banner tone="neutral" icon="calendar-outline" message={t('check.noticesNotKnown')} />
         )}
-        {check.route && check.stops.some(({ isOnRoute }) => !isOnRoute) && (
-          <Banner tone="warning" icon="warning" message={t('check.route.stopsApart')} />
-        )}
+        {describeRouteWarnings(check, { t, format }).map((message) => (
+          <Banner key={message} tone="warning" icon="warning" message={message} />
+        ))}
         <Column gap={6}>
           <VehiclePicker
             label={format.formatRelativeDay(trip.date)}
@@ -95,7 +95,7 @@ const CheckResult = ({ trip, savedTrip }) => {
         <TripMap trip={trip} />
         <CheckTimeline check={check} trip={trip} vehicle={vehicle} />
         <Column gap={spacing.sm}>
-          {describeCheckScope(check, { t, format }).map((text) => (
+          {describeCheckScope(check, t).map((text) => (
             <FootNote key={text} icon="git-branch-outline" text={text} />
           ))}
           <Disclaimer />

@@ -38,7 +38,7 @@ const PassingVehicles = ({ check, date, vehicle, onSelect }) => {
           title={t('check.passing.title', { count: passingVehicles.length })}
           onPress={() => setIsSheetOpen(true)}
         >
-          <PlateList vehicles={passingVehicles} maxCount={SHOWN_PLATE_COUNT} style={styles.plates} />
+          <PlateList vehicles={passingVehicles.slice(0, SHOWN_PLATE_COUNT)} style={styles.plates} />
         </ListRow>
       </RowGroup>
       {isSheetOpen && (

@@ -47,6 +47,7 @@ test.each([
   ['an empty file', '', 'not_gpx'],
   ['a spreadsheet', 'lat,lon\n50,10', 'not_gpx'],
   ['a KML file', '<kml><Document/></kml>', 'not_gpx'],
+  ['endlessly nested tags', `<gpx>${'<trk>'.repeat(100)}`, 'not_gpx'],
   ['a truncated file', `<gpx>${buildTrack(1, 2)}`, 'incomplete_file'],
   ['a file of waypoints', `<gpx>${buildPoints('wpt', 1, 2)}</gpx>`, 'no_route'],
   ['a single point', `<gpx>${buildTrack(1)}</gpx>`, 'no_route'],
