@@ -1,4 +1,4 @@
-const LOCKED_STYLE = { tone: 'danger', icon: 'close-circle' };
+const LOCKED_STYLE = { tone: 'danger', icon: 'lock-closed' };
 
 /** The tone and icon for each result of `getContractState`. */
 export const contractStyles = {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import Column from '../../components/Column.jsx';
+import FootNote from '../../components/FootNote.jsx';
 import ListRow from '../../components/ListRow.jsx';
 import Logo from '../../components/Logo.jsx';
 import RowGroup from '../../components/RowGroup.jsx';
@@ -49,6 +50,7 @@ const AboutScreen = () => {
             />
           ))}
         </RowGroup>
+        <FootNote text={t('about.modified')} />
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton.jsx';
 import Logo from '../../components/Logo.jsx';
 import Row from '../../components/Row.jsx';
@@ -32,7 +32,13 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.surface },
   bar: { minHeight: 52, paddingHorizontal: 6 },
   logo: { flex: 1, justifyContent: 'center', marginLeft: MIN_TOUCH_TARGET },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
 });
 
 export default LockedFrame;

@@ -9,11 +9,15 @@ import { scrollBodyProps } from '../../components/ScrollBody.jsx';
 import { useAccess } from '../../hooks/useAccess.js';
 import { usePendingEditCount } from '../../hooks/usePendingEditCount.js';
 import { useRefusedEdits } from '../../hooks/useRefusedEdits.js';
+import { DEPENDENCY_NOT_SAVED } from '../../sync/editRules.js';
 import { UNREADABLE_EDIT } from '../../sync/queueStorage.js';
 import { getRemedy } from './getRemedy.js';
 import RefusedEditCard from './RefusedEditCard.jsx';
 import { useEditDescriber } from './useEditDescriber.js';
 import { useRefusedEditActions } from './useRefusedEditActions.js';
+
+// A dependant is sent by itself once its vehicle is saved.
+const UNSENDABLE_CODES = [UNREADABLE_EDIT, DEPENDENCY_NOT_SAVED];
 
 /** Says "Everything is saved" only when the queue is empty too. */
 const NoRefusals = () => {
@@ -42,7 +46,7 @@ const NotSavedScreen = () => {
       description={describeEdit(edit)}
       error={edit.error}
       remedy={canEdit ? getRemedy(edit, refusedEdits) : null}
-      onRetry={canEdit && edit.error.code !== UNREADABLE_EDIT ? () => retryEdits([edit]) : undefined}
+      onRetry={canEdit && !UNSENDABLE_CODES.includes(edit.error.code) ? () => retryEdits([edit]) : undefined}
       onDiscard={() => discardEdits([edit])}
     />
   );
