@@ -36,7 +36,7 @@ test('an electric van is saved as typed, without a Euro standard', async () => {
 
   fillField('Plate', 'gö ab 123');
   await user.press(screen.getByRole('radio', { name: 'Van' }));
-  await selectOption(user, 'Fuel', 'electric');
+  await selectOption(user, 'Fuel', 'Electric');
   fillField('Gross weight', '3,501');
   await press('Save vehicle');
   await syncApp(runtime);
@@ -49,7 +49,7 @@ test('an electric van is saved as typed, without a Euro standard', async () => {
 test('changing an electric vehicle to diesel asks for its Euro standard', async () => {
   const { press, user } = await openVehicleForm({ fuel: 'electric', euro_standard: 0 });
 
-  await selectOption(user, 'Fuel', 'diesel');
+  await selectOption(user, 'Fuel', 'Diesel');
   await press('Save vehicle');
 
   expect(screen.getByText('Choose the standard.')).toBeOnTheScreen();

@@ -20,7 +20,7 @@ test('the user assigns an unknown column and the date order, then imports', asyn
     'TR 1\ttruck\t6\tdiesel\t18\t01/03/2012',
   ]);
 
-  await selectOption(user, 'Gross weight', '4');
+  await selectOption(user, 'Gross weight', 'Össztömeg');
   await user.press(screen.getByRole('radio', { name: 'Day/month' }));
   await press('Import 1 vehicle');
   await syncApp(runtime);

@@ -10,14 +10,20 @@ export async function renderSection(section, options) {
   return { ...app, press };
 }
 
-/** Chooses `value` in the platform's picker of the select field with `label`. */
-export async function selectOption(user, label, value) {
-  if (Platform.OS === 'ios') await user.press(screen.getByLabelText(label));
-  const picker = screen
-    .getAllByLabelText(label)
-    .find(({ props }) => props.testID === `${Platform.OS}_picker`);
-  fireEvent(picker, 'valueChange', value);
-  if (Platform.OS === 'ios') await user.press(screen.getByTestId('done_button'));
+/** Chooses the option whose text starts with `title` in the platform's picker of the field with `label`. */
+export async function selectOption(user, label, title) {
+  const isIos = Platform.OS === 'ios';
+  if (isIos) await user.press(screen.getByLabelText(label));
+  const picker = screen.getAllByLabelText(label).find(({ props }) => props.items);
+  const index = picker.props.items.findIndex((item) => item.label.startsWith(title));
+  if (isIos) {
+    fireEvent(picker, 'change', {
+      nativeEvent: { newValue: picker.props.items[index].value, newIndex: index },
+    });
+    await user.press(screen.getByText('Done'));
+  } else {
+    fireEvent(picker, 'select', { nativeEvent: { position: index } });
+  }
 }
 
 /** Replaces the text of the field with `label`. */

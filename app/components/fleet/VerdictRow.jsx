@@ -17,7 +17,9 @@ const VerdictRow = ({ name, vehicle, verdict, onPress, children }) => {
   // The day's "a ban may still come" is the same for every row, so the screen shows it once.
   const warnings = verdict.warnings.filter(({ code }) => code !== 'notices_not_known');
   const [finding] = describeFindings({ ...verdict, warnings }, { t, format, vehicle, lastSyncedAt });
-  const reasonText = [finding?.title, getVerdictHours(verdict)].filter(Boolean).join(' · ');
+  const reasonText = [finding?.title, getVerdictHours(verdict)?.replaceAll('\n', '; ')]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Card

@@ -4,13 +4,15 @@ import { getCredentialTasks } from './credentialTasks.js';
 import { getZoneAccess } from './zoneAccess.js';
 
 /**
- * Computes everything on the Fleet screen. Zones where tomorrow's ban stops vehicles come first, then
+ * Computes everything on the Fleet screen, for those of `zones` that have not been abolished.
+ * Zones where tomorrow's ban stops vehicles come first, then
  * those that the fewest may enter.
  * @returns {{ zoneSummaries: { zone: object, today: object, tomorrow: object }[],
  *   credentialTasks: import('./credentialTasks.js').CredentialTask[],
  *   accessLosses: import('./accessLosses.js').AccessLoss[] }}
  */
-export const getFleetOverview = ({ vehicles, zones, verdictLookup, today }) => {
+export const getFleetOverview = ({ vehicles, zones: relevantZones, verdictLookup, today }) => {
+  const zones = relevantZones.filter((zone) => !zone.valid_to || zone.valid_to >= today);
   const tomorrow = addDays(today, 1);
   const zoneSummaries = zones
     .map((zone) => ({

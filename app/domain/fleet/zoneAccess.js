@@ -1,23 +1,5 @@
-import { addDays } from '../dates.js';
 import { groupBy } from '../groupBy.js';
-import { getTripZoneIds } from '../trips/tripZones.js';
 import { VERDICT_STATUSES } from '../verdictStatus.js';
-
-const TRIP_RELEVANCE_DAYS = 7;
-
-/** Returns the zones of the fleet overview: the watched ones and those of recent and planned trips. */
-export const getFleetZones = ({ watchedZones, trips, zoneIndex, verdictLookup, today }) => {
-  const earliestTripDate = addDays(today, -TRIP_RELEVANCE_DAYS);
-  const zoneIds = new Set([
-    ...watchedZones.map(({ id }) => id),
-    ...trips
-      .filter(({ date }) => date >= earliestTripDate)
-      .flatMap((trip) => getTripZoneIds(trip, zoneIndex)),
-  ]);
-  return [...zoneIds]
-    .map(verdictLookup.getZone)
-    .filter((zone) => zone && (!zone.valid_to || zone.valid_to >= today));
-};
 
 /**
  * Evaluates every vehicle for one zone and date.
