@@ -1,6 +1,6 @@
 import { createAccount, createCredential, getLocalDate, getZoneId } from '../../dev/seed/index.mjs';
 import { captureScreen } from '../support/captureScreen.js';
-import { test } from '../support/fixtures.js';
+import { expect, test } from '../support/fixtures.js';
 import { openVehicles, pickFile, pressButton } from '../support/fleetSteps.js';
 
 const MESSY_LIST = `Kennzeichen;Standort;Fahrzeugart;Schadstoffklasse;Kraftstoff;zGG;Erstzulassung
@@ -86,7 +86,10 @@ test('field that a verdict asks for', async ({ app, page, server }) => {
   await page.getByRole('radio', { name: /^TR-4471/ }).click();
   await page.setViewportSize({ width: 320, height: 568 });
   await pressButton(page, 'Add it to the vehicle');
-  await captureScreen(page, 'vehicle-requested-field');
+  await expect(page.getByRole('button', { name: /^First registration/ })).toBeInViewport();
+  await captureScreen(page, 'vehicle-requested-field', {
+    prepare: () => page.getByRole('alert').evaluate((node) => node.scrollIntoView()),
+  });
 });
 
 test('import', async ({ app, page, server }) => {
