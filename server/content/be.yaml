@@ -67,6 +67,11 @@ zones:
         valid_from: 2028-01-01
         requires_manual_check: true
         text_summary: Stricter limits are planned, which also bar early Euro 6 diesels. Check your vehicle at lez.brussels.
+      - id: step-2030
+        vehicle_filters: [{ fuel_in: [petrol, gas] }]
+        valid_from: 2030-01-01
+        requires_manual_check: true
+        text_summary: Early Euro 6 petrol and gas vehicles are due to be barred too. Check your vehicle at lez.brussels.
       - id: diesel-cars-2030
         vehicle_classes: [car]
         vehicle_filters: [{ fuel_in: [diesel] }]

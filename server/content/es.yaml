@@ -73,6 +73,28 @@ rule_sets:
         requires_manual_check: true
         text_summary: The city plans to admit only the ECO and 0 labels. Check before you enter.
 
+  # Barcelona and the local zones of its metropolitan area share one register and one set of access rules.
+  - id: es-barcelona-metropolis
+    zone_defaults:
+      source_url: https://www.zbe.barcelona/en/zones-baixes-emissions/faqs.html
+      evidence: source_opened
+      has_daily_notices: true
+      required_credential: registration
+      credential_scheme_ids: [es-barcelona]
+      credential_vehicle_filters: [{ plate_country_not_in: [ES] }]
+      penalty_summary: Fine of €200 to €1,800.
+    rules:
+      - id: label-b-2028
+        vehicle_filters: *label-b-or-none
+        valid_from: 2028-01-01
+        active_weekdays: &weekdays [1, 2, 3, 4, 5]
+        time_window: Mon–Fri 07:00–20:00
+        requires_manual_check: true
+        text_summary: Catalonia plans to bar label B. Check whether the city applies this yet.
+    exemptions:
+      - id: day-permits
+        description: A registered vehicle that misses the standard can buy 24 day permits a year.
+
   - id: es-foreign-plates
     rules:
       - id: foreign-plates
@@ -103,7 +125,18 @@ notice_templates:
     summary: Pollution episode, scenario 2. Vehicles without an environmental label may not drive on or inside the M-30.
 
   - id: es-barcelona-episode
-    zones: [es-barcelona]
+    zones:
+      [
+        es-barcelona,
+        es-barbera,
+        es-cerdanyola,
+        es-el-prat,
+        es-gava,
+        es-sant-boi,
+        es-sant-cugat,
+        es-sant-joan-despi,
+        es-viladecans,
+      ]
     kind: weather_restriction
     severity: ban
     vehicle_filters: [{ fuel_in: [diesel], euro_standard_lt: 6 }]
@@ -156,29 +189,15 @@ zones:
     name: Barcelona ZBE
     type: municipal
     authority: Àrea Metropolitana de Barcelona
-    source_url: https://www.zbe.barcelona/en/zones-baixes-emissions/faqs.html
-    evidence: source_opened
-    has_daily_notices: true
-    required_credential: registration
-    credential_scheme_ids: [es-barcelona]
-    credential_vehicle_filters: [{ plate_country_not_in: [ES] }]
-    penalty_summary: Fine of €200 to €1,800.
-    rule_sets:
+    rule_sets: &metropolitan-rules
       - es-zbe
+      - es-barcelona-metropolis
       - id: es-label-b-or-better
-        active_weekdays: &weekdays [1, 2, 3, 4, 5]
-        time_window: Mon–Fri 07:00–20:00
-    rules:
-      - id: label-b-2028
-        vehicle_filters: *label-b-or-none
-        valid_from: 2028-01-01
         active_weekdays: *weekdays
         time_window: Mon–Fri 07:00–20:00
-        requires_manual_check: true
-        text_summary: Catalonia plans to bar label B. Check whether Barcelona applies this yet.
     exemptions:
-      - id: day-permits
-        description: A registered vehicle that misses the standard can buy 24 day permits a year. The ring roads are outside the zone.
+      - id: ring-roads
+        description: The ring roads are outside the zone.
 
   - slug: es-bilbao
     name: Bilbao ZBE
@@ -309,6 +328,12 @@ zones:
     authority: Ajuntament de Badalona
     rule_sets: [es-zbe, es-not-established]
 
+  - slug: es-barbera
+    name: Barberà del Vallès ZBE
+    type: city
+    authority: Ajuntament de Barberà del Vallès
+    rule_sets: *metropolitan-rules
+
   - slug: es-benidorm
     name: Benidorm ZBE
     type: city
@@ -331,7 +356,7 @@ zones:
     name: El Prat de Llobregat ZBE
     type: city
     authority: Ajuntament del Prat de Llobregat
-    rule_sets: [es-zbe, es-not-established]
+    rule_sets: *metropolitan-rules
 
   - slug: es-fuenlabrada
     name: Fuenlabrada ZBE
@@ -403,7 +428,7 @@ zones:
     name: Sant Cugat ZBE
     type: city
     authority: Ajuntament de Sant Cugat
-    rule_sets: [es-zbe, es-not-established]
+    rule_sets: *metropolitan-rules
 
   - slug: es-santander
     name: Santander ZBE
@@ -445,7 +470,7 @@ zones:
     name: Cerdanyola del Vallès ZBE
     type: city
     authority: Ajuntament de Cerdanyola del Vallès
-    rule_sets: [es-zbe, es-not-established]
+    rule_sets: *metropolitan-rules
 
   - slug: es-dos-hermanas
     name: Dos Hermanas ZBE
@@ -457,7 +482,7 @@ zones:
     name: Gavà ZBE
     type: city
     authority: Ajuntament de Gavà
-    rule_sets: [es-zbe, es-not-established]
+    rule_sets: *metropolitan-rules
 
   - slug: es-leon
     name: León ZBE
@@ -493,13 +518,13 @@ zones:
     name: Sant Boi de Llobregat ZBE
     type: city
     authority: Ajuntament de Sant Boi de Llobregat
-    rule_sets: [es-zbe, es-not-established]
+    rule_sets: *metropolitan-rules
 
   - slug: es-sant-joan-despi
     name: Sant Joan Despí ZBE
     type: city
     authority: Ajuntament de Sant Joan Despí
-    rule_sets: [es-zbe, es-not-established]
+    rule_sets: *metropolitan-rules
 
   - slug: es-torrelavega
     name: Torrelavega ZBE
@@ -517,4 +542,4 @@ zones:
     name: Viladecans ZBE
     type: city
     authority: Ajuntament de Viladecans
-    rule_sets: [es-zbe, es-not-established]
+    rule_sets: *metropolitan-rules

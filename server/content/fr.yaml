@@ -144,6 +144,16 @@ rule_sets:
         requires_manual_check: true
         text_summary: The current limit is not confirmed. With Crit'Air 3, 4 or 5, check with the city before you enter.
 
+  - id: fr-class-2-ban-planned
+    rules:
+      - id: class-2-or-worse
+        vehicle_filters:
+          - { fuel_in: [diesel] }
+          - { fuel_in: [petrol], gross_weight_t_gt: 3.5, euro_standard_lt: 6 }
+          - { fuel_in: [petrol], euro_standard_lt: 5 }
+        requires_manual_check: true
+        text_summary: A ban on Crit'Air 2, which includes every diesel, is planned but not confirmed. Check with the city.
+
 notice_templates:
   - id: fr-paris-episode
     zones: [fr-paris]
@@ -206,7 +216,10 @@ zones:
     source_url: https://www.metropolegrandparis.fr/fr/ZFE
     evidence: source_opened
     has_daily_notices: true
-    rule_sets: [fr-zfe]
+    rule_sets:
+      - fr-zfe
+      - id: fr-class-2-ban-planned
+        valid_from: 2030-01-01
     rules:
       - id: heavy-diesel
         vehicle_filters: *heavy-diesel
@@ -275,6 +288,12 @@ zones:
         vehicle_classes: [bus, coach]
       - id: fr-limit-unconfirmed
         vehicle_classes: [bus, coach]
+      - id: fr-class-2-ban-planned
+        vehicle_classes: [truck, van]
+        valid_from: 2028-07-01
+      - id: fr-class-2-ban-planned
+        vehicle_classes: [bus, coach, car]
+        valid_from: 2030-01-01
     exemptions:
       - id: car-zone
         description: The limit for cars applies only in Grenoble and 12 neighbouring towns.
@@ -285,7 +304,11 @@ zones:
     authority: Montpellier Méditerranée Métropole
     source_url: https://www.montpellier3m.fr/vivre-transport/zone-faibles-emissions
     evidence: source_opened
-    rule_sets: [fr-zfe, fr-critair-2-or-better]
+    rule_sets:
+      - fr-zfe
+      - fr-critair-2-or-better
+      - id: fr-class-2-ban-planned
+        valid_from: 2028-01-01
 
   - slug: fr-marseille
     name: Marseille ZFE
@@ -308,14 +331,8 @@ zones:
       - fr-critair-3-or-better
       - id: fr-limit-unconfirmed
         valid_from: 2027-01-01
-    rules:
-      - id: class-2-step
-        vehicle_filters:
-          - { fuel_in: [diesel] }
-          - { fuel_in: [petrol], euro_standard_lt: 6 }
+      - id: fr-class-2-ban-planned
         valid_from: 2028-01-01
-        requires_manual_check: true
-        text_summary: Strasbourg and three neighbouring towns plan to bar Crit'Air 2, which includes every diesel.
 
   - slug: fr-rouen
     name: Rouen ZFE

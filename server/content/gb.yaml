@@ -135,9 +135,9 @@ zones:
     rule_sets:
       - { id: gb-vans, charge_summary: &ulez-charge '£12.50 a day, except on 25 December.' }
       - { id: gb-cars, charge_summary: *ulez-charge }
+      - id: gb-heavy-vehicles
+        charge_summary: Heavy vehicles pay the London LEZ charge instead, which is £100 or £300 a day.
     exemptions:
-      - id: heavy-vehicles
-        description: Heavy trucks, buses and coaches fall under the London LEZ instead.
       - id: special-vehicles
         description: Historic and military vehicles, London taxis, and some vehicles for disabled people.
 
@@ -158,6 +158,11 @@ zones:
         vehicle_filters: [{ gross_weight_t_gt: 12 }]
         is_informational: true
         text_summary: Trucks above 12 t need a free safety permit. It takes three Direct Vision stars or the Progressive Safe System.
+      - id: lorry-control
+        vehicle_classes: [truck]
+        vehicle_filters: [{ gross_weight_t_gt: 18 }]
+        is_informational: true
+        text_summary: At night and at weekends, most streets also need a London Lorry Control permission above 18 t.
     exemptions:
       - id: special-vehicles
         description: Emergency, military and some special-purpose vehicles.

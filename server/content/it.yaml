@@ -54,7 +54,7 @@ rule_sets:
         vehicle_classes: [truck, bus, coach, van]
         vehicle_filters: [{ gross_weight_t_gt: 3.5 }, { class_in: [bus, coach] }]
         requires_manual_check: true
-        text_summary: Trucks, buses and coaches need blind-spot sensors and a warning sticker.
+        text_summary: Trucks, buses and coaches need blind-spot sensors and a warning sticker. Trucks longer than 12 m need a permit.
     exemptions:
       - id: filter
         description: Some Euro 5 trucks and coaches with a high-grade particulate filter are still admitted.
@@ -102,11 +102,12 @@ zones:
         time_window: Mon–Fri 07:30–19:30
         requires_manual_check: true
         text_summary: Euro 6 diesels and Euro 4 petrol vehicles are due to be phased out. Check your plate with the city.
-      - id: winter-weekends
-        vehicle_filters: [{ fuel_in: [diesel], euro_standard_lt: 5 }, { euro_standard_lt: 2 }]
+      - &lombardy-weekends
+        id: winter-weekends
+        vehicle_filters: [{ fuel_in: [diesel], euro_standard_lt: 6 }, { euro_standard_lt: 2 }]
         active_weekdays: [6, 7]
         requires_manual_check: true
-        text_summary: Lombardy's own limits on the oldest vehicles can apply at weekends. Check the regional rules.
+        text_summary: Lombardy's own limits on older vehicles can apply at weekends. Check the regional rules.
 
   - slug: it-milan-area-c
     name: Milan Area C
@@ -120,6 +121,7 @@ zones:
         requires_manual_check: true
         charge_summary: €7.50 a day. Coaches pay more, by length.
         text_summary: Most vehicles need a day ticket. Vehicles longer than 7.5 m need a special permit.
+      - *lombardy-weekends
 
   - slug: it-turin
     name: Turin anti-smog zone

@@ -132,12 +132,25 @@ rule_sets:
       - id: special-vehicles
         description: Some special trucks and plug-in hybrid trucks get longer. Foreign vehicles register with the RDW first.
 
+  - id: nl-zero-emission-planned
+    rules:
+      - id: planned
+        vehicle_classes: *goods
+        vehicle_filters: [{ fuel_in: *combustion }]
+        requires_manual_check: true
+        text_summary: The city plans a zero-emission zone for vans and trucks here. Check whether it has started.
+
+# A zero-emission zone inside a milieuzone repeats its limits for cars and coaches, which apply there too.
 zones:
   - slug: nl-amsterdam
     name: Amsterdam milieuzone
     type: city
     authority: Gemeente Amsterdam
-    rule_sets: [nl-milieuzone, nl-coaches-euro-6, nl-light-diesel-euro-5]
+    rule_sets:
+      - nl-milieuzone
+      - nl-coaches-euro-6
+      - nl-light-diesel-euro-5
+      - { id: nl-zero-emission-planned, valid_from: 2028-01-01 }
 
   - slug: nl-arnhem
     name: Arnhem milieuzone
@@ -149,7 +162,10 @@ zones:
     name: Breda milieuzone
     type: city
     authority: Gemeente Breda
-    rule_sets: [nl-milieuzone]
+    rule_sets:
+      - nl-milieuzone
+      - nl-coaches-unconfirmed
+      - { id: nl-zero-emission-planned, valid_from: 2029-01-01 }
 
   - slug: nl-haarlem
     name: Haarlem milieuzone
@@ -173,7 +189,7 @@ zones:
     name: Utrecht milieuzone
     type: city
     authority: Gemeente Utrecht
-    rule_sets: [nl-milieuzone, nl-coaches-unconfirmed, nl-light-diesel-euro-4]
+    rule_sets: [nl-milieuzone, nl-coaches-euro-6, nl-light-diesel-euro-5]
 
   - slug: nl-maasvlakte
     name: Rotterdam Maasvlakte
@@ -206,7 +222,7 @@ zones:
     name: Amsterdam zero-emission zone
     type: city
     authority: Gemeente Amsterdam
-    rule_sets: [nl-zero-emission-zone]
+    rule_sets: [nl-zero-emission-zone, nl-coaches-euro-6, nl-light-diesel-euro-5]
     valid_from: 2025-01-01
     rules:
       - id: heavy-coaches
@@ -215,15 +231,16 @@ zones:
         requires_manual_check: true
         text_summary: Coaches above 7.5 t need a permit inside the S100, except on a few set routes.
       - id: heavy-trucks
-        vehicle_classes: [truck]
-        is_informational: true
-        text_summary: Most streets inside the S100 also have a weight limit of 7.5 t, with its own permit.
+        vehicle_classes: *goods
+        vehicle_filters: [{ gross_weight_t_gt: 7.5 }]
+        requires_manual_check: true
+        text_summary: Trucks above 7.5 t need a weight permit inside the S100, whatever their fuel. Above 30 t it is rarely granted.
 
   - slug: nl-arnhem-zez
     name: Arnhem zero-emission zone
     type: city
     authority: Gemeente Arnhem
-    rule_sets: [nl-zero-emission-zone]
+    rule_sets: [nl-zero-emission-zone, nl-coaches-unconfirmed, nl-light-diesel-euro-5]
     valid_from: 2026-06-01
 
   - slug: nl-assen-zez
@@ -237,14 +254,14 @@ zones:
     name: Delft zero-emission zone
     type: city
     authority: Gemeente Delft
-    rule_sets: [nl-zero-emission-zone]
+    rule_sets: [nl-zero-emission-zone, nl-coaches-unconfirmed]
     valid_from: 2025-01-01
 
   - slug: nl-den-bosch-zez
     name: Den Bosch zero-emission zone
     type: city
     authority: Gemeente 's-Hertogenbosch
-    rule_sets: [nl-zero-emission-zone]
+    rule_sets: [nl-zero-emission-zone, nl-coaches-unconfirmed]
     valid_from: 2025-03-01
 
   - slug: nl-dordrecht-zez
@@ -286,21 +303,21 @@ zones:
     name: Haarlem zero-emission zone
     type: city
     authority: Gemeente Haarlem
-    rule_sets: [nl-zero-emission-zone]
+    rule_sets: [nl-zero-emission-zone, nl-coaches-unconfirmed]
     valid_from: 2025-06-01
 
   - slug: nl-leiden-zez
     name: Leiden zero-emission zone
     type: city
     authority: Gemeente Leiden
-    rule_sets: [nl-zero-emission-zone]
+    rule_sets: [nl-zero-emission-zone, nl-coaches-unconfirmed]
     valid_from: 2025-01-01
 
   - slug: nl-maastricht-zez
     name: Maastricht zero-emission zone
     type: city
     authority: Gemeente Maastricht
-    rule_sets: [nl-zero-emission-zone]
+    rule_sets: [nl-zero-emission-zone, nl-coaches-unconfirmed]
     valid_from: 2025-01-01
 
   - slug: nl-nijmegen-zez
@@ -328,22 +345,30 @@ zones:
     name: The Hague zero-emission zone
     type: city
     authority: Gemeente Den Haag
-    rule_sets: [nl-zero-emission-zone]
+    rule_sets: [nl-zero-emission-zone, nl-coaches-euro-6, nl-light-diesel-euro-4]
     valid_from: 2025-01-01
 
   - slug: nl-tilburg-zez
     name: Tilburg zero-emission zone
     type: city
     authority: Gemeente Tilburg
-    rule_sets: [nl-zero-emission-zone]
+    rule_sets: [nl-zero-emission-zone, nl-coaches-unconfirmed]
     valid_from: 2025-01-01
 
   - slug: nl-utrecht-zez
     name: Utrecht zero-emission zone
     type: city
     authority: Gemeente Utrecht
-    rule_sets: [nl-zero-emission-zone]
+    rule_sets: [nl-zero-emission-zone, nl-coaches-euro-6, nl-light-diesel-euro-5]
     valid_from: 2025-01-01
+
+  - slug: nl-venlo-zez
+    name: Venlo zero-emission zone
+    type: city
+    authority: Gemeente Venlo
+    rule_sets: [nl-zero-emission-zone]
+    valid_from: 2027-01-01
+    evidence: recalled
 
   - slug: nl-zwolle-zez
     name: Zwolle zero-emission zone
@@ -356,28 +381,28 @@ zones:
     name: Delft milieuzone
     type: city
     authority: Gemeente Delft
-    rule_sets: [nl-milieuzone]
+    rule_sets: [nl-milieuzone, nl-coaches-unconfirmed]
 
   - slug: nl-den-bosch
     name: Den Bosch milieuzone
     type: city
     authority: Gemeente 's-Hertogenbosch
-    rule_sets: [nl-milieuzone]
+    rule_sets: [nl-milieuzone, nl-coaches-unconfirmed]
 
   - slug: nl-leiden
     name: Leiden milieuzone
     type: city
     authority: Gemeente Leiden
-    rule_sets: [nl-milieuzone]
+    rule_sets: [nl-milieuzone, nl-coaches-unconfirmed]
 
   - slug: nl-maastricht
     name: Maastricht milieuzone
     type: city
     authority: Gemeente Maastricht
-    rule_sets: [nl-milieuzone]
+    rule_sets: [nl-milieuzone, nl-coaches-unconfirmed]
 
   - slug: nl-tilburg
     name: Tilburg milieuzone
     type: city
     authority: Gemeente Tilburg
-    rule_sets: [nl-milieuzone]
+    rule_sets: [nl-milieuzone, nl-coaches-unconfirmed]

@@ -8,7 +8,7 @@ notice_templates:
     severity: ban
     vehicle_filters:
       - { fuel_in: [diesel], gross_weight_t_lte: 3.5 }
-      - { fuel_in: [diesel], class_in: [car] }
+      - { fuel_in: [diesel], class_in: [car, van] }
       - { fuel_in: [diesel], euro_standard_lt: 6 }
     time_window: 06:00–22:00
     summary: Diesel ban on municipal roads. The E6, E18 and Ring 3 stay open. Euro 6 vehicles above 3.5 t are exempt, and commercial trips may be.

@@ -39,7 +39,24 @@ zones:
         vehicle_filters: *petrol
         min_euro_standard: 4
         valid_from: 2028-01-01
+        valid_to: 2029-12-31
         text_summary: Petrol and gas vehicles need Euro 4 or newer.
+      - id: diesel-2030
+        vehicle_filters: *diesel
+        valid_from: 2030-01-01
+        requires_manual_check: true
+        text_summary: Diesels need Euro 6d-TEMP, and Euro 6d from 2032. Check the exact stage in the vehicle's papers.
+      - id: petrol-2030
+        vehicle_filters: *petrol
+        min_euro_standard: 5
+        valid_from: 2030-01-01
+        valid_to: 2031-12-31
+        text_summary: Petrol and gas vehicles need Euro 5 or newer.
+      - id: petrol-2032
+        vehicle_filters: *petrol
+        min_euro_standard: 6
+        valid_from: 2032-01-01
+        text_summary: Petrol and gas vehicles need Euro 6.
     exemptions:
       - id: free-days
         description: Any vehicle may enter on four days a year.
@@ -83,3 +100,20 @@ zones:
     exemptions:
       - id: production-year
         description: A light diesel built in 2014 or later, a heavy one built in 2012 or later, or a petrol vehicle built in 2005 or later also qualifies.
+
+  - slug: pl-katowice
+    name: Katowice clean transport zone
+    type: city
+    authority: Miasto Katowice
+    source_url: https://www.katowice.eu/
+    valid_from: 2026-06-29
+    penalty_summary: Fine of up to PLN 500.
+    rules:
+      - id: draft-limits
+        vehicle_filters: [{ fuel_in: [diesel], euro_standard_lt: 6 }, { euro_standard_lt: 4 }]
+        requires_manual_check: true
+        text_summary: The draft asks for Euro 5 for diesels and Euro 3 for petrol vehicles. The final limits are not confirmed, so check with the city.
+      - id: foreign-plates
+        vehicle_filters: [{ plate_country_not_in: [PL] }]
+        requires_manual_check: true
+        text_summary: Ask the city whether your foreign vehicle must be registered first.

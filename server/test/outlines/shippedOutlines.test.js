@@ -6,9 +6,8 @@ const TARGET_ACCURACY_M = 3000;
 
 /** Listed in docs/outlines.md. */
 const ZONES_ABOVE_TARGET = `
-  at-lower-austria at-styria de-ludwigsburg de-ruhr es-cerdanyola es-dos-hermanas fr-arve-valley
-  fr-clermont-ferrand fr-grenoble fr-montpellier fr-nantes fr-nimes gb-london-dvs gb-london-lez gb-london-ulez
-  it-milan-area-b it-rome nl-amsterdam nl-rotterdam-zez`.split(/\s+/);
+  at-lower-austria at-styria de-ruhr es-dos-hermanas fr-arve-valley fr-clermont-ferrand fr-montpellier fr-nantes
+  fr-nimes gb-london-dvs gb-london-lez gb-london-ulez it-milan-area-b it-rome nl-amsterdam`.split(/\s+/);
 
 describe('the shipped outlines', () => {
   it('state an accuracy of at most 3 km, except for the documented zones', async () => {

@@ -94,7 +94,6 @@ describe('verdicts', () => {
       'ch-geneva',
       'fr-arve-valley',
       'gb-london-dvs',
-      'gb-london-ulez',
       'no-oslo',
     ]);
   });

@@ -178,7 +178,7 @@ de-leipzig:
     - 51.398 12.300, 51.402 12.345, 51.397 12.395, 51.382 12.435, 51.362 12.470, 51.340 12.480, 51.315 12.470, 51.290 12.470, 51.280 12.430, 51.288 12.390, 51.285 12.350, 51.275 12.310, 51.295 12.275, 51.320 12.255, 51.345 12.270, 51.368 12.270, 51.385 12.270
 de-ruhr:
   basis: The built-up parts of 13 municipalities from Duisburg to Dortmund
-  accuracy_m: 6800
+  accuracy_m: 6700
   areas:
     dataset: german_municipalities
     names:
@@ -197,8 +197,8 @@ de-ruhr:
         Oberhausen,
         Recklinghausen,
       ]
-  # Leaves out Kirchhellen, the southern Ruhr valley and the outer districts of Duisburg and Dortmund.
-  within: 51.560 6.700, 51.555 6.790, 51.535 6.840, 51.535 6.890, 51.555 6.925, 51.610 6.930, 51.660 7.050, 51.660 7.300, 51.600 7.380, 51.560 7.410, 51.552 7.470, 51.545 7.540, 51.510 7.555, 51.482 7.520, 51.485 7.460, 51.490 7.400, 51.470 7.345, 51.440 7.290, 51.430 7.230, 51.430 7.160, 51.425 7.100, 51.410 7.050, 51.405 6.990, 51.410 6.930, 51.405 6.870, 51.410 6.815, 51.380 6.795, 51.355 6.750, 51.375 6.690, 51.420 6.680, 51.460 6.680, 51.510 6.710
+  # Follows the boundary roads that the cities name. Those of Dortmund, Herten, and southern Bochum and Essen are recalled.
+  within: 51.520 6.715, 51.520 6.755, 51.522 6.800, 51.527 6.830, 51.527 6.850, 51.520 6.870, 51.520 6.905, 51.545 6.930, 51.568 6.950, 51.576 6.985, 51.582 7.010, 51.588 7.045, 51.605 7.060, 51.605 7.150, 51.622 7.190, 51.618 7.215, 51.600 7.225, 51.575 7.230, 51.565 7.240, 51.577 7.290, 51.575 7.315, 51.550 7.320, 51.543 7.345, 51.535 7.380, 51.545 7.420, 51.553 7.460, 51.550 7.490, 51.535 7.515, 51.487 7.520, 51.480 7.500, 51.488 7.460, 51.497 7.420, 51.495 7.370, 51.470 7.350, 51.460 7.310, 51.450 7.260, 51.440 7.210, 51.440 7.090, 51.420 7.050, 51.410 6.995, 51.405 6.940, 51.413 6.905, 51.400 6.875, 51.412 6.850, 51.430 6.820, 51.425 6.800, 51.395 6.785, 51.385 6.765, 51.375 6.765, 51.350 6.745, 51.338 6.700, 51.340 6.650, 51.380 6.610, 51.470 6.610, 51.475 6.700
 de-hanover:
   basis: Inside the expressway ring
   accuracy_m: 1100
@@ -230,7 +230,7 @@ de-offenbach:
   areas: { dataset: german_municipalities, names: [Offenbach am Main] }
 de-ludwigsburg:
   basis: Municipal borders of Ludwigsburg and its neighbouring towns
-  accuracy_m: 5600
+  accuracy_m: 3000
   areas:
     dataset: german_municipalities
     names:
@@ -244,7 +244,12 @@ de-ludwigsburg:
         Markgröningen,
         Möglingen,
         Pleidelsheim,
+        Remseck am Neckar,
         Tamm,
       ]
   # Leaves out a forest exclave in the north-east.
-  within: 49.02 8.95, 49.02 9.22, 48.92 9.32, 48.82 9.32, 48.82 8.95
+  within: 49.02 8.95, 49.02 9.22, 48.92 9.35, 48.82 9.35, 48.82 8.95
+  excluded_roads:
+    # The A81: motorways are outside the zone.
+    - half_width_m: 40
+      line: 48.845 9.110, 48.865 9.128, 48.885 9.148, 48.900 9.152, 48.915 9.158, 48.932 9.178, 48.945 9.197, 48.958 9.218, 48.975 9.237

@@ -135,7 +135,7 @@ fr-pau:
     - 43.325 -0.385, 43.325 -0.355, 43.319 -0.330, 43.303 -0.325, 43.291 -0.340, 43.290 -0.365, 43.296 -0.385, 43.305 -0.400, 43.317 -0.400
 fr-grenoble:
   basis: The communes of the zone for goods vehicles
-  accuracy_m: 3500
+  accuracy_m: 2600
   communes:
     country: FR
     intercommunalities: [Grenoble-Alpes-Métropole]
@@ -148,7 +148,6 @@ fr-grenoble:
         Corenc,
         Échirolles,
         Eybens,
-        Fontanil-Cornillon,
         Gières,
         Grenoble,
         Jarrie,

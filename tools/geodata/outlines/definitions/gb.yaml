@@ -2,6 +2,8 @@ gb-london-lez:
   basis: Border of Greater London
   accuracy_m: 3600
   areas: { dataset: london_boroughs, names: [Greater London] }
+  # Leaves out the part of Havering beyond the M25.
+  within: 51.75 -0.55, 51.75 0.20, 51.635 0.235, 51.615 0.265, 51.570 0.285, 51.540 0.287, 51.515 0.270, 51.25 0.270, 51.25 -0.55
   excluded_roads:
     # The M4 west of junction 3.
     - half_width_m: 40
