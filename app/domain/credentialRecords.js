@@ -20,9 +20,13 @@ export const isCredentialHeld = (credentials, candidate) =>
       (!credential.valid_to || (Boolean(candidate.valid_to) && credential.valid_to >= candidate.valid_to)),
   );
 
-/** Whether `candidate` claims to be valid for life although one of `credentials` of its type expires. */
+/**
+ * Whether `candidate` claims to be valid for life, although it is a registration, which usually lapses,
+ * or one of `credentials` of its type expires.
+ */
 export const isExpiryLikelyMissing = (credentials, candidate) =>
   !candidate.valid_to &&
-  credentials.some(
-    (credential) => credential.valid_to && getCredentialKey(credential) === getCredentialKey(candidate),
-  );
+  (candidate.kind === 'registration' ||
+    credentials.some(
+      (credential) => credential.valid_to && getCredentialKey(credential) === getCredentialKey(candidate),
+    ));

@@ -1,4 +1,9 @@
-import { isCredentialHeld, isValidPeriod, toCredentialType } from '../../app/domain/credentialRecords.js';
+import {
+  isCredentialHeld,
+  isExpiryLikelyMissing,
+  isValidPeriod,
+  toCredentialType,
+} from '../../app/domain/credentialRecords.js';
 import { buildCredential, buildCredentialScheme, buildZone } from '../support/builders.js';
 
 test('a credential has a scheme or a zone, never both', () => {
@@ -28,4 +33,18 @@ test.each([
   expect(isCredentialHeld([buildCredential({ valid_to: '2027-06-30' })], buildCredential(candidate))).toBe(
     expected,
   );
+});
+
+test('a first registration without an end date is questioned', () => {
+  expect(isExpiryLikelyMissing([], buildCredential({ kind: 'registration', valid_to: null }))).toBe(true);
+});
+
+test('a first badge without an end date is not questioned', () => {
+  expect(isExpiryLikelyMissing([], buildCredential({ kind: 'badge', valid_to: null }))).toBe(false);
+});
+
+test('the renewal of a dated badge without an end date is questioned', () => {
+  const datedBadge = buildCredential({ valid_to: '2027-06-30' });
+
+  expect(isExpiryLikelyMissing([datedBadge], buildCredential({ valid_to: null }))).toBe(true);
 });
