@@ -556,5 +556,10 @@ zones:
     name: Nîmes ZFE
     type: municipal
     authority: Ville de Nîmes
-    source_url: https://www.nimes.fr/
-    rule_sets: [fr-zfe, fr-any-critair, fr-limit-unconfirmed]
+    source_url: https://nimes.fr/mon-quotidien/deplacement-stationnement/la-zone-a-faibles-emissions-mobilite-zfe-m
+    evidence: source_opened
+    rule_sets:
+      - fr-zfe
+      - fr-any-critair
+      - id: fr-limit-unconfirmed
+        valid_from: 2028-01-01

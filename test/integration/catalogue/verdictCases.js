@@ -84,6 +84,8 @@ export const VERDICT_CASES = [
   ['fr-marseille', 'Euro 5 truck', 'allowed'],
   ['fr-marseille', 'Euro 4 truck', 'not_allowed'],
   ['fr-montpellier', 'Euro 6 truck', 'indeterminate', '2028-01-01'],
+  ['fr-nimes', 'Euro 5 truck', 'allowed'],
+  ['fr-nimes', 'Euro 5 truck', 'indeterminate', '2028-01-01'],
   ['fr-paris', 'Euro 6 truck', 'allowed'],
   ['fr-paris', 'Euro 6 truck', 'indeterminate', '2030-01-01'],
   ['fr-paris', 'Euro 5 truck', 'not_allowed'],
