@@ -3,8 +3,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { useRuntime } from '../context/RuntimeContext.jsx';
 import { useDataStore } from './useDataStore.js';
 
-/** Returns the "Not saved" list. `retryEdit` and `discardEdit` take an edit's `id`. */
+/** Returns the "Not saved" list. `retryEdits` and `discardEdits` take a list of edit ids. */
 export const useRefusedEdits = () => {
-  const { retryEdit, discardEdit } = useRuntime().editor;
-  return useDataStore(useShallow(({ refusedEdits }) => ({ refusedEdits, retryEdit, discardEdit })));
+  const { retryEdits, discardEdits } = useRuntime().editor;
+  return useDataStore(useShallow(({ refusedEdits }) => ({ refusedEdits, retryEdits, discardEdits })));
 };

@@ -1,5 +1,13 @@
 import { WRITABLE_COLLECTIONS } from '../api/recordService.js';
-import { applyVehicleRemoval, createEditUpdater, getEditTime, getRecordKey, isPending } from './editRules.js';
+import { groupBy } from '../domain/groupBy.js';
+import {
+  applyVehicleRemoval,
+  createEditUpdater,
+  getEditTime,
+  getRecordKey,
+  getRequiredVehicleId,
+  isPending,
+} from './editRules.js';
 import { UNREADABLE_EDIT } from './queueStorage.js';
 
 /** The fields that the server will set, so that a pending record looks like a synced one. */
@@ -52,7 +60,10 @@ export const createEditor = ({ getReplica, getDeviceTime, onEdit }) => {
 
   const addEdits = (request) => changeQueue((state, owner) => buildChange(state, owner, request));
 
-  const findRefusedEdit = ({ edits }, editId) => edits.find((edit) => edit.id === editId && !isPending(edit));
+  const findRefusedEdits = ({ edits }, editIds) => {
+    const ids = new Set(editIds);
+    return edits.filter((edit) => ids.has(edit.id) && !isPending(edit));
+  };
 
   return {
     saveRecord: (collection, record) => addEdits({ collection, action: 'put', records: [record] }),
@@ -68,24 +79,33 @@ export const createEditor = ({ getReplica, getDeviceTime, onEdit }) => {
         return buildChange(state, owner, { collection, action: 'put', records });
       }),
 
-    /** Queues a refused edit again, as an edit made now. */
-    retryEdit: (editId) =>
+    /** Queues refused edits again, as edits made now. */
+    retryEdits: (editIds) =>
       changeQueue((state, owner) => {
-        const edit = findRefusedEdit(state, editId);
-        if (!edit || edit.error.code === UNREADABLE_EDIT) return { updateEdit: (other) => other };
-        return buildChange(state, owner, { ...edit, records: [edit.record] });
+        const edits = findRefusedEdits(state, editIds).filter(({ error }) => error.code !== UNREADABLE_EDIT);
+        const batches = groupBy(edits, ({ collection, action }) => `${collection}/${action}`);
+        const newEdits = [...batches.values()].flatMap(
+          (batch) =>
+            buildChange(state, owner, { ...batch[0], records: batch.map(({ record }) => record) }).newEdits,
+        );
+        return { newEdits, updateEdit: createEditUpdater(newEdits) };
       }),
 
-    /** Drops a refused edit. Dropping a new vehicle has the effect of deleting it. */
-    discardEdit: (editId) =>
+    /** Drops refused edits. Dropping a new vehicle has the effect of deleting it. */
+    discardEdits: (editIds) =>
       changeQueue((state) => {
-        const edit = findRefusedEdit(state, editId);
-        const vehicleId = edit?.collection === 'vehicles' ? edit.record.id : null;
-        const isNewVehicle = vehicleId && state.cache?.collections.vehicles.has(vehicleId) === false;
+        const edits = findRefusedEdits(state, editIds);
+        const discardedEdits = new Set(edits);
+        const isNewVehicle = ({ collection, record }) =>
+          collection === 'vehicles' &&
+          record.id !== null &&
+          state.cache?.collections.vehicles.has(record.id) === false;
+        const newVehicleIds = new Set(edits.filter(isNewVehicle).map(({ record }) => record.id));
         return {
-          updateEdit: (other) => {
-            if (other === edit) return null;
-            return isNewVehicle ? applyVehicleRemoval(other, vehicleId) : other;
+          updateEdit: (edit) => {
+            if (discardedEdits.has(edit)) return null;
+            const vehicleId = getRequiredVehicleId(edit);
+            return newVehicleIds.has(vehicleId) ? applyVehicleRemoval(edit, vehicleId) : edit;
           },
         };
       }),

@@ -47,6 +47,16 @@ test('magic link', async ({ app, page }) => {
   await captureScreen(page, 'magic-sent');
 });
 
+test('magic link on a slow connection', async ({ app, page, server }) => {
+  const request = new Promise((resolve) => page.route(`${server.url}/auth/magic/verify`, resolve));
+  await app.open('/magic?code=AAAA-BBBB-CCCC');
+  await getHeading(page, 'Signing you in…').waitFor();
+  await captureScreen(page, 'magic-verifying');
+  await (await request).abort();
+  await getHeading(page, 'We could not sign you in').waitFor();
+  await captureScreen(page, 'magic-offline');
+});
+
 test('links opened while signed in', async ({ app, page }) => {
   await app.openSignedIn({ email: 'manager@example.com' }, '/magic?code=AAAA-BBBB-CCCC');
   await captureScreen(page, 'magic-signed-in');

@@ -30,6 +30,15 @@ test('members', async ({ app, page, server: { pool } }) => {
   await captureScreen(page, 'members-offline');
 });
 
+test('members for a driver', async ({ app, page, server: { pool } }) => {
+  const { memberId, ...account } = await createAccount({ pool });
+  await app.openSignedIn(account);
+  await app.openSection('Members');
+  await pool.query("UPDATE members SET role = 'driver' WHERE id = $1", [memberId]);
+  await app.sync();
+  await captureScreen(page, 'members-driver');
+});
+
 test('members under an overdue contract', async ({ app, page }) => {
   await app.openSignedIn({ email: 'past-due@example.com' });
   await app.openSection('Members');

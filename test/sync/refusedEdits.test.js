@@ -54,16 +54,27 @@ it('sends a retried edit once the cause is gone', async () => {
   const { api, device, vehicleEditId } = await setUpRefusedVehicle();
   api.deleteRecords('vehicles', [otherVehicle.id]);
 
-  await device.runtime.editor.retryEdit(vehicleEditId);
+  await device.runtime.editor.retryEdits([vehicleEditId]);
   await device.sync();
 
   expect(device.getData()).toMatchObject({ refusedEdits: [], records: { vehicles: [{ id: 'vehicle-1' }] } });
 });
 
+it('sends a vehicle and its dependants once each when all are retried together', async () => {
+  const { api, device } = await setUpRefusedVehicle();
+  api.deleteRecords('vehicles', [otherVehicle.id]);
+
+  await device.runtime.editor.retryEdits(device.getData().refusedEdits.map(({ id }) => id));
+
+  expect(device.getData()).toMatchObject({ refusedEdits: [], pendingEditCount: 3 });
+  await device.sync();
+  expect(api.getRecords('trips')).toMatchObject([{ vehicle_id: 'vehicle-1' }]);
+});
+
 it('keeps the trip, without its vehicle, when a new vehicle is discarded', async () => {
   const { api, device, vehicleEditId } = await setUpRefusedVehicle();
 
-  await device.runtime.editor.discardEdit(vehicleEditId);
+  await device.runtime.editor.discardEdits([vehicleEditId]);
   await device.sync();
 
   expect(device.getData().refusedEdits).toEqual([]);

@@ -120,7 +120,7 @@ describe('a damaged queue row', () => {
 
   it('can be discarded', async () => {
     const { device } = await setUpDamagedRow();
-    await device.runtime.editor.discardEdit(device.getData().refusedEdits[0].id);
+    await device.runtime.editor.discardEdits([device.getData().refusedEdits[0].id]);
     expect(device.listStoredKeys('queue/')).toEqual([]);
   });
 });

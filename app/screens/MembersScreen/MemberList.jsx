@@ -17,7 +17,7 @@ const MemberList = ({ members, query, canChange }) => {
   const { t } = useTranslation();
   const ownUserId = useContract()?.user_id;
   const sections = useMemberSections(members, query);
-  const getActions = useMemberActions();
+  const { getActions, busyId } = useMemberActions();
   const [selectedMember, setSelectedMember] = useState(null);
   return (
     <>
@@ -29,6 +29,7 @@ const MemberList = ({ members, query, canChange }) => {
           <MemberCard
             member={item}
             isOwn={item.user_id === ownUserId}
+            isBusy={item.id === busyId}
             onPress={canChange ? () => setSelectedMember(item) : undefined}
           />
         )}

@@ -1,16 +1,18 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext.jsx';
 import { useRuntime } from '../../context/RuntimeContext.jsx';
 import { useContract } from '../../hooks/useContract.js';
 import { useRequestRunner } from '../../hooks/useRequestRunner.js';
 
-/** Returns `getActions(member)`, the `ActionSheet` actions for a member or an open invite. */
+/** `getActions(member)` lists the `ActionSheet` actions of a member or invite. `busyId` is the one being changed. */
 export const useMemberActions = () => {
   const { t } = useTranslation();
   const { memberService, sync } = useRuntime();
   const { askConfirmation, showToast } = useFeedback();
   const { runRequest } = useRequestRunner();
   const ownUserId = useContract()?.user_id;
+  const [busyId, setBusyId] = useState(null);
 
   /** `name` selects the action's texts under `members.action`. */
   const buildAction = ({ name, icon, member, isDestructive = false, sendRequest }) => {
@@ -18,8 +20,11 @@ export const useMemberActions = () => {
     const runAction = async () => {
       const { question: title, consequence: message, confirm: confirmTitle } = texts;
       if (!(await askConfirmation({ icon, title, message, confirmTitle, isDestructive }))) return;
+      setBusyId(member.id);
       // The list may be outdated after a refusal too, as when an invite has been accepted meanwhile.
-      await sendRequest().finally(sync);
+      await sendRequest()
+        .finally(sync)
+        .finally(() => setBusyId(null));
       showToast(texts.done);
     };
     return {
@@ -62,8 +67,10 @@ export const useMemberActions = () => {
     ];
   };
 
-  return (member) =>
+  const getActions = (member) =>
     (member.status === 'invited' ? getInviteActions(member) : getMemberActions(member))
       .filter(Boolean)
       .map((action) => buildAction({ ...action, member }));
+
+  return { getActions, busyId };
 };

@@ -6,12 +6,12 @@ import { useRefusedEdits } from '../../hooks/useRefusedEdits.js';
 /** Retrying and discarding a list of refused edits. Discarding asks first, because no other copy exists. */
 export const useRefusedEditActions = () => {
   const { t } = useTranslation();
-  const { retryEdit, discardEdit } = useRefusedEdits();
+  const queue = useRefusedEdits();
   const { askConfirmation } = useFeedback();
   const runEdit = useEditRunner();
 
   const retryEdits = (edits) =>
-    runEdit(() => Promise.all(edits.map(({ id }) => retryEdit(id))), t('notSaved.retried'));
+    runEdit(() => queue.retryEdits(edits.map(({ id }) => id)), t('notSaved.retried'));
 
   const discardEdits = async (edits) => {
     const count = edits.length;
@@ -24,10 +24,7 @@ export const useRefusedEditActions = () => {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await runEdit(
-      () => Promise.all(edits.map(({ id }) => discardEdit(id))),
-      t('notSaved.discarded', { count }),
-    );
+    await runEdit(() => queue.discardEdits(edits.map(({ id }) => id)), t('notSaved.discarded', { count }));
   };
 
   return { retryEdits, discardEdits };

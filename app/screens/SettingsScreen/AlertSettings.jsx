@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import PermissionBanner from '../../components/alerts/PermissionBanner.jsx';
 import Badge from '../../components/Badge.jsx';
 import ListRow from '../../components/ListRow.jsx';
 import RowGroup from '../../components/RowGroup.jsx';
@@ -43,6 +44,7 @@ const EditableRows = () => {
   const getRowProps = (row) => ({ icon: rowIcons[row], title: t(`settings.alerts.${row}`), isDisabled });
   return (
     <>
+      <PermissionBanner />
       <RowGroup>
         <SwitchRow
           {...getRowProps('notification')}
