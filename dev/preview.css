@@ -7,3 +7,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* react-native-web colours the thumb of a switch that is on teal, whatever `thumbColor` says. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

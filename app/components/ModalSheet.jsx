@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xl,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: 10, padding: spacing.lg, paddingTop: spacing.xs },
 });
 
