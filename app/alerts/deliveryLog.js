@@ -47,8 +47,9 @@ export const createDeliveryLog = ({ notifications, preferences }) => {
     const keptRequests = requests.filter((request) => isSameValue(request, oldRequestsById.get(request.id)));
     await updateState({ announcements, requests: keptRequests });
 
+    // Scheduling replaces a pending notification with the same id.
     for (const pendingId of pendingIds) {
-      if (!keptRequests.some(({ id }) => id === pendingId)) await notifications.cancel(pendingId);
+      if (!requests.some(({ id }) => id === pendingId)) await notifications.cancel(pendingId);
     }
     for (const request of requests.filter(({ time }) => time === null)) {
       await notifications.schedule(request);

@@ -50,8 +50,11 @@ export const notifications = {
       content: { title, body, sound: true },
       trigger: createTrigger(time),
     }),
-  listPendingIds: async () =>
-    (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+  /** Leaves out a request without a trigger, which is about to be shown and must not be cancelled. */
+  listPendingIds: async () => {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.filter(({ trigger }) => trigger).map(({ identifier }) => identifier);
+  },
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
   /** Removes the pending notifications and the delivered ones. */
   clear: async () => {

@@ -1,5 +1,7 @@
 import './notificationBanner.css';
 
+// As in a phone's settings, the style is `temporary` (the default), `persistent` or `none`.
+const STYLE_KEY = 'notification_banner_style';
 const DISPLAY_DURATION_MS = 8_000;
 
 const createElement = (tagName, properties) => Object.assign(document.createElement(tagName), properties);
@@ -9,7 +11,8 @@ export const removeBanners = () =>
 
 /** Shows a phone's notification banner over the page, until it is pressed or times out. */
 export const showBanner = ({ title, body }, onPress) => {
-  removeBanners();
+  const bannerStyle = localStorage.getItem(STYLE_KEY);
+  if (bannerStyle === 'none') return;
   const banner = createElement('button', { className: 'notification-banner', ariaLabel: 'Notification' });
   banner.append(
     createElement('small', { textContent: 'ZoneAhead · now' }),
@@ -21,5 +24,5 @@ export const showBanner = ({ title, body }, onPress) => {
     onPress();
   });
   document.body.append(banner);
-  setTimeout(() => banner.remove(), DISPLAY_DURATION_MS);
+  if (bannerStyle !== 'persistent') setTimeout(() => banner.remove(), DISPLAY_DURATION_MS);
 };

@@ -2,9 +2,6 @@ import { createAccount, createNotice, createWatchedZone, getZoneId } from '../..
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 
-// A late notification's banner would cover the header.
-const hideBanners = (page) => page.addStyleTag({ content: '.notification-banner { display: none }' });
-
 const createWatcher = async (pool, slug) => {
   const account = await createAccount({ pool, vehicles: [{ plate: 'TR-4471' }] });
   await createWatchedZone(pool, { user_id: account.userId, zone_id: getZoneId(slug) });
@@ -13,7 +10,6 @@ const createWatcher = async (pool, slug) => {
 
 test('alerts and watchlist', async ({ app, page }) => {
   await app.openSignedIn({ email: 'manager@example.com' }, '/alerts');
-  await hideBanners(page);
   await captureScreen(page, 'alerts');
   const liftedText = page.getByText('Lifted', { exact: true });
   await captureScreen(page, 'alerts-lifted', {
@@ -41,4 +37,10 @@ test('alert for today only, offline and without permission', async ({ app, page,
   await app.openSignedIn(await createWatcher(server.pool, 'de-berlin'), '/alerts');
   await app.goOffline();
   await captureScreen(page, 'alerts-today-denied');
+});
+
+test('notification over the map', async ({ app, page }) => {
+  await page.addInitScript(() => localStorage.setItem('notification_banner_style', 'persistent'));
+  await app.openSignedIn({ email: 'manager@example.com' });
+  await captureScreen(page, 'alerts-notification');
 });

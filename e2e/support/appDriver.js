@@ -7,6 +7,8 @@ export async function createAppDriver({ page, server }) {
   // A running Metro would reload the page whenever a file changes.
   await page.routeWebSocket(/./, () => {});
   await page.addInitScript((apiUrl) => localStorage.setItem('api_url', apiUrl), server.url);
+  // A notification's banner would cover the header, depending on the time of day.
+  await page.addInitScript(() => (localStorage.notification_banner_style ??= 'none'));
 
   const apiRoute = isApiRequest(server.url);
   const findId = async (sql, value) => (await server.pool.query(sql, [value])).rows[0].id;

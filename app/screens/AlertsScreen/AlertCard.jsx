@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import Card from '../../components/Card.jsx';
 import Column from '../../components/Column.jsx';
+import FootNote from '../../components/FootNote.jsx';
 import Row from '../../components/Row.jsx';
 import Touchable from '../../components/Touchable.jsx';
 import ZoneStatusBadge from '../../components/ZoneStatusBadge.jsx';
-import { palette, radii, spacing } from '../../constants/theme.js';
+import { MIN_TOUCH_TARGET, palette, radii, spacing } from '../../constants/theme.js';
 import { getZoneStatus } from '../../domain/zoneStatus.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useOpenZone } from '../../hooks/useOpenZone.js';
@@ -53,22 +54,23 @@ const AlertCard = ({ alert, vehicles, onMarkRead }) => {
   return (
     <Card variant={isLifted ? 'plain' : 'raised'} style={[styles.card, isLifted && styles.liftedCard]}>
       <Touchable label={label} onPress={openAlert} style={styles.summary}>
-        <Row gap={spacing.sm} align="flex-start">
-          {isUnread && <View style={styles.unreadDot} />}
-          <Column gap={0} isFlexible>
+        <Column gap={0}>
+          <Row gap={spacing.sm} align="flex-start">
+            {isUnread && <View style={styles.unreadDot} />}
             <AppText
               variant="heading"
               weight={isUnread ? 'semiBold' : 'medium'}
               color={isLifted && palette.textMuted}
+              style={styles.name}
             >
               {zone.name}
             </AppText>
-            <AppText variant="small">{origin}</AppText>
-          </Column>
-          <ZoneStatusBadge status={status} />
-        </Row>
+            <ZoneStatusBadge status={status} />
+          </Row>
+          <AppText variant="small">{origin}</AppText>
+        </Column>
         <AppText style={isLifted && styles.liftedText}>{notice.summary}</AppText>
-        {Boolean(period) && <AppText variant="small">{period}</AppText>}
+        {Boolean(period) && <FootNote icon="time-outline" text={period} />}
       </Touchable>
       {!isLifted && <AlertImpact alert={alert} vehicles={vehicles} onPress={openAlert} />}
       {!isLifted && (
@@ -93,10 +95,18 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   liftedCard: { borderWidth: 1, borderColor: palette.border },
   summary: { gap: 6 },
-  unreadDot: { width: 9, height: 9, marginTop: 7, borderRadius: radii.pill, backgroundColor: palette.accent },
+  unreadDot: {
+    width: 9,
+    height: 9,
+    marginTop: 10,
+    borderRadius: radii.pill,
+    backgroundColor: palette.accent,
+  },
+  name: { flex: 1, marginTop: 3 },
   liftedText: { color: palette.textMuted, textDecorationLine: 'line-through' },
-  footer: { minHeight: 18 },
-  authority: { flex: 1 },
+  // The row is as high as a touch target, and takes the gap above it and the card's padding.
+  footer: { minHeight: MIN_TOUCH_TARGET, marginTop: -10, marginBottom: -12 },
+  authority: { flex: 1, paddingVertical: 10 },
 });
 
 export default memo(AlertCard);

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import Card from '../../components/Card.jsx';
+import OpenMapButton from '../../components/alerts/OpenMapButton.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import ListRow from '../../components/ListRow.jsx';
-import OpenMapButton from '../../components/alerts/OpenMapButton.jsx';
+import RowGroup from '../../components/RowGroup.jsx';
 import { useDataStore } from '../../hooks/useDataStore.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -23,9 +23,9 @@ const NoRestrictions = ({ isFullScreen = false }) => {
 
   if (!isFullScreen) {
     return (
-      <Card>
+      <RowGroup>
         <ListRow icon={icon} title={title} subtitle={message} />
-      </Card>
+      </RowGroup>
     );
   }
   if (hasWatchedZones) return <EmptyState icon={icon} title={title} message={message} />;

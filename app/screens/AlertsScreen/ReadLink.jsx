@@ -1,16 +1,20 @@
+import { StyleSheet } from 'react-native';
+
 import AppText from '../../components/AppText.jsx';
 import Touchable from '../../components/Touchable.jsx';
-import { palette } from '../../constants/theme.js';
+import { MIN_TOUCH_TARGET, palette, spacing } from '../../constants/theme.js';
 
-const HIT_SLOP = 15;
-
-/** A text button for a line that is lower than a touch target. */
+/** A text button without padding, to align with the text around it. */
 const ReadLink = ({ title, ...touchableProps }) => (
-  <Touchable hitSlop={HIT_SLOP} {...touchableProps}>
-    <AppText variant="small" weight="semiBold" color={palette.accent}>
+  <Touchable style={styles.link} {...touchableProps}>
+    <AppText variant="small" weight="semiBold" color={palette.accent} align="right">
       {title}
     </AppText>
   </Touchable>
 );
+
+const styles = StyleSheet.create({
+  link: { minHeight: MIN_TOUCH_TARGET, maxWidth: 160, justifyContent: 'center', marginVertical: -spacing.sm },
+});
 
 export default ReadLink;

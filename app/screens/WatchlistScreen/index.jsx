@@ -20,6 +20,12 @@ import WatchlistRow from './WatchlistRow.jsx';
 
 const getEntryKey = ({ zone }) => zone.id;
 const renderEntry = ({ item }) => <WatchlistRow zone={item.zone} />;
+const renderSectionHeader = ({ section }) => (
+  <Column gap={spacing.sm}>
+    <SectionLabel title={section.title} />
+    {section.note && <FootNote text={section.note} />}
+  </Column>
+);
 
 const WatchlistScreen = () => {
   const { t } = useTranslation();
@@ -63,14 +69,6 @@ const WatchlistScreen = () => {
     },
   ].filter(({ data }) => data.length > 0);
 
-  const renderSectionHeader = ({ section }) => (
-    <Column gap={spacing.sm}>
-      {section.key === sections[0].key && <StatusBanners />}
-      <SectionLabel title={section.title} />
-      {section.note && <FootNote text={section.note} />}
-    </Column>
-  );
-
   return (
     <Screen title={t('alerts.watchlist.title')} footer={<OpenMapButton />}>
       <SectionList
@@ -81,15 +79,16 @@ const WatchlistScreen = () => {
         renderSectionHeader={renderSectionHeader}
         stickySectionHeadersEnabled={false}
         refreshControl={<SyncRefreshControl />}
-        ListFooterComponent={
-          <Column gap={spacing.sm}>
+        ListHeaderComponent={
+          <Column>
+            <StatusBanners />
             <FootNote
               icon="calendar-outline"
               text={t('alerts.watchlist.statusDay', { date: formatDay(tomorrow) })}
             />
-            <ResultFootNotes />
           </Column>
         }
+        ListFooterComponent={<ResultFootNotes />}
       />
     </Screen>
   );
