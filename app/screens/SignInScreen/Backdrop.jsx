@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import AccentGradient from '../../components/AccentGradient.jsx';
 import { palette } from '../../constants/theme.js';
@@ -21,23 +21,22 @@ const OUTER_ZONE_PATH =
   'M262 78l14-5 5-17 21-3 9-11 27 2 8 9 24-5 26 12v72l-22 2-9 16-24-4-11 5-13-15-19-3-2-15-17-9 3-17Z';
 const INNER_ZONE_PATH = 'M304 84l12-13 24-2 7 9 15 5-3 21-17 10-15-6-17-3Z';
 
-const Backdrop = () => (
-  <AccentGradient aria-hidden style={StyleSheet.absoluteFill}>
-    <Svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`} style={styles.drawing}>
-      <G fill="none" stroke={palette.textInverse} strokeLinecap="round" strokeLinejoin="round">
-        <Path d={RIVER_PATH} strokeWidth={9} strokeOpacity={0.06} />
-        <Path d={ROAD_PATH} strokeWidth={1.5} strokeOpacity={0.13} />
-        <G fill={palette.textInverse} fillOpacity={0.12} strokeWidth={1.5} strokeOpacity={0.5}>
-          <Path d={OUTER_ZONE_PATH} strokeDasharray="5 5" />
-          <Path d={INNER_ZONE_PATH} />
+const Backdrop = () => {
+  const { width } = useWindowDimensions();
+  return (
+    <AccentGradient aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`} width={width} height={(width * HEIGHT) / WIDTH}>
+        <G fill="none" stroke={palette.textInverse} strokeLinecap="round" strokeLinejoin="round">
+          <Path d={RIVER_PATH} strokeWidth={9} strokeOpacity={0.06} />
+          <Path d={ROAD_PATH} strokeWidth={1.5} strokeOpacity={0.13} />
+          <G fill={palette.textInverse} fillOpacity={0.12} strokeWidth={1.5} strokeOpacity={0.5}>
+            <Path d={OUTER_ZONE_PATH} strokeDasharray="5 5" />
+            <Path d={INNER_ZONE_PATH} />
+          </G>
         </G>
-      </G>
-    </Svg>
-  </AccentGradient>
-);
-
-const styles = StyleSheet.create({
-  drawing: { width: '100%', aspectRatio: WIDTH / HEIGHT },
-});
+      </Svg>
+    </AccentGradient>
+  );
+};
 
 export default Backdrop;
