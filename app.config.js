@@ -25,6 +25,10 @@ module.exports = {
     // A restored copy of the edit queue would replay old edits on another phone.
     allowBackup: false,
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Expo's template asks for these, and the app uses none of them.
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   plugins: [
     [

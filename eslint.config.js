@@ -9,6 +9,7 @@ const appLayers = [
   ['navigation'],
   ['screens'],
   ['hooks', 'components', 'context'],
+  ['alerts'],
   ['store'],
   ['sync'],
   ['api'],
@@ -19,7 +20,7 @@ const toAppPaths = (directories) => directories.map((directory) => `./app/${dire
 const layerZones = appLayers.slice(1).map((layer, index) => ({
   target: toAppPaths(layer),
   from: toAppPaths(appLayers.slice(0, index + 1).flat()),
-  message: 'Imports point one way: screens, hooks and components, store, sync, api, domain.',
+  message: 'Imports point one way: screens, hooks and components, alerts, store, sync, api, domain.',
 }));
 
 const importZones = [
