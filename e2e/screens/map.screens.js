@@ -5,6 +5,11 @@ import { getPinPosition, searchMap } from '../support/mapDriver.js';
 
 const MANAGER = { email: 'manager@example.com' };
 
+// The stand-in's notification banner would cover the search bar.
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => localStorage.setItem('notification_permission', 'denied')),
+);
+
 test('map overview', async ({ app, page }) => {
   await app.openSignedIn(MANAGER);
   await captureScreen(page, 'map');
@@ -23,6 +28,11 @@ test('map search', async ({ app, page }) => {
   await captureScreen(page, 'map-place');
   const { x, y } = await getPinPosition(page);
   await page.mouse.click(x, y);
+  await page.getByRole('button', { name: /Choose a vehicle/ }).click();
+  await page
+    .getByRole('radio', { name: /Diesel/ })
+    .first()
+    .click();
   await captureScreen(page, 'map-chooser');
 });
 

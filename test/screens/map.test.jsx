@@ -46,6 +46,11 @@ test('an approximate outline is dashed', async () => {
   expect(screen.UNSAFE_getByType(Polyline).props.lineDashPattern).toHaveLength(2);
 });
 
+test('two zones with one outline are filled once', async () => {
+  await renderBerlin({ records: { zones: [buildZone(), buildZone({ id: 'zone-2' })] } });
+  expect(getPolygonProps()).toHaveLength(1);
+});
+
 test('a zone of a hidden layer is neither drawn nor pressable', async () => {
   const { user } = await renderBerlin();
   await user.press(screen.getByRole('checkbox', { name: 'City' }));

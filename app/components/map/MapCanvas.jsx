@@ -33,7 +33,12 @@ const MapCanvas = ({
   const { MapView } = useServices();
   const zoneIndex = useZoneIndex();
   const scene = useZoneScene({ date, zoneIds, zoneTypes });
-  const { camera, targetCamera, moveToFocus, handleCameraChange } = useMapCamera({ focus, size, padding });
+  const { camera, targetCamera, moveToFocus, handleCameraChange } = useMapCamera({
+    focus,
+    size,
+    padding,
+    zoneIndex,
+  });
   const features = useMapFeatures({
     scene,
     camera,

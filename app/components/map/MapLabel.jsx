@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, tones } from '../../constants/theme.js';
+import { palette } from '../../constants/theme.js';
 import { LABEL_KINDS } from '../../domain/map/labelMetrics.js';
 import AppText from '../AppText.jsx';
 
@@ -10,7 +10,7 @@ const textProps = {
   city: { weight: 'medium', color: palette.surfaceDark },
   town: { color: palette.textSecondary },
   district: { color: palette.textMuted },
-  road: { weight: 'medium', color: tones.warning.text },
+  road: { weight: 'medium', color: palette.textSecondary },
 };
 
 /** The name of a country, place or road. Its size is fixed, because its position is computed from it. */
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   shield: {
     borderRadius: 5,
     borderWidth: 1,
-    borderColor: tones.warning.border,
+    borderColor: palette.borderStrong,
     backgroundColor: palette.surface,
   },
 });

@@ -1,5 +1,6 @@
 import { zoneStatusStyles } from '../../constants/statusStyles.js';
 import { palette, tones } from '../../constants/theme.js';
+import { getBounds } from '../../domain/geometry/bounds.js';
 
 const OUTLINE_DASH_PATTERN = [7, 4];
 const LEG_DASH_PATTERN = [5, 6];
@@ -32,9 +33,23 @@ const createZoneShapes = ({ key, rings, zone, status }, selectedZoneId) => {
   return { polygon, lines };
 };
 
+/** Zones that share an outline and a status are drawn once, because their fills would add up and hide the map. */
+const removeRepeatedPolygons = (polygons, selectedZoneId) => {
+  const polygonsByOutline = new Map();
+  for (const polygon of polygons) {
+    const [outerRing] = polygon.rings;
+    const outlineKey = `${polygon.status}:${polygon.rings.length}:${outerRing.length}:${getBounds(outerRing)}`;
+    if (!polygonsByOutline.has(outlineKey) || polygon.zone.id === selectedZoneId)
+      polygonsByOutline.set(outlineKey, polygon);
+  }
+  return [...polygonsByOutline.values()];
+};
+
 /** The `polygons` and `lines` props of a map view. A shape's key changes whenever its vertices do. */
 export const createMapShapes = ({ features, selectedZoneId, isLineDashed }) => {
-  const zoneShapes = features.polygons.map((polygon) => createZoneShapes(polygon, selectedZoneId));
+  const zoneShapes = removeRepeatedPolygons(features.polygons, selectedZoneId).map((polygon) =>
+    createZoneShapes(polygon, selectedZoneId),
+  );
   const lines = zoneShapes.flatMap((shapes) => shapes.lines);
   if (features.line) {
     lines.push({

@@ -4,6 +4,10 @@ import { getWorldSize, projectPoint, unprojectPixel } from './projection.js';
 
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 14;
+const MAX_RURAL_ZOOM = 11;
+const DETAIL_RADIUS_M = 12_000;
+/** A map view can end a move slightly off the requested zoom. */
+const ZOOM_TOLERANCE = 0.25;
 
 /** The area that the centre of the map stays in. The tile set extends half a screen beyond it. */
 export const PAN_BOUNDS = [-11, 34.5, 32, 70];
@@ -32,6 +36,16 @@ export const isOutsidePanBounds = (camera) => {
   const constrained = projectPoint(constrainCamera(camera).center, camera.zoom);
   return Math.hypot(actual.x - constrained.x, actual.y - constrained.y) > 2;
 };
+
+/**
+ * `camera`, zoomed out to MAX_RURAL_ZOOM if it is deeper than that with no zone nearby. Only zones have
+ * detailed tiles around them, so a deeper view elsewhere would be empty.
+ */
+export const limitRuralZoom = (camera, zoneIndex) =>
+  camera.zoom > MAX_RURAL_ZOOM + ZOOM_TOLERANCE &&
+  zoneIndex.findZonesNearPoint(camera.center, DETAIL_RADIUS_M).length === 0
+    ? { ...camera, zoom: MAX_RURAL_ZOOM }
+    : camera;
 
 /** The camera that shows all of `bounds` in a view of `size`. Its zoom is not constrained. */
 export const getBoundsCamera = ([west, south, east, north], size) => {

@@ -1,19 +1,24 @@
 import { getZoomLevel } from './camera.js';
 import { getLabelSize, isLabelKindShown } from './labelMetrics.js';
 import { projectPoint } from './projection.js';
-import { createBox, findCollision, getBoxesAround } from './screenBoxes.js';
+import { createBox, findCollision, getBoxesAround, getMarkerBox } from './screenBoxes.js';
 
 // Each label is a native view, so their number is capped.
 const MAX_LABEL_COUNT = 60;
-const MARKER_CLEARANCE_DP = 16;
+const PLACE_SIZE = { width: 8, height: 8 };
 
-const getCandidateBoxes = (kind, { x, y }, size, markerBoxes) => {
+const getCandidateBoxes = (kind, { x, y }, size, { markerBoxes, namedMarkerBoxes }) => {
   const centredBox = createBox(x, y, size);
   if (kind === 'road') return [centredBox];
-  const clearance = { width: MARKER_CLEARANCE_DP, height: MARKER_CLEARANCE_DP };
-  const coveringMarker = kind !== 'country' && findCollision(createBox(x, y, clearance), markerBoxes);
-  if (coveringMarker) return getBoxesAround(coveringMarker, size);
-  return [centredBox, createBox(x, y + size.height / 2, size), createBox(x, y - size.height / 2, size)];
+  // A country name that moved sideways would lie in the neighbouring country.
+  if (kind === 'country') return [0, -1, 1].map((step) => createBox(x, y + step * size.height, size));
+  const placeBox = createBox(x, y, PLACE_SIZE);
+  const coveringBox = findCollision(placeBox, markerBoxes);
+  if (!coveringBox) return [centredBox, ...getBoxesAround(placeBox, size)];
+  // A label beside a marker reads as its name, so only the most important place under it gets one.
+  if (namedMarkerBoxes.has(coveringBox)) return [];
+  namedMarkerBoxes.add(coveringBox);
+  return getBoxesAround(coveringBox, size);
 };
 
 /**
@@ -27,10 +32,8 @@ const getCandidateBoxes = (kind, { x, y }, size, markerBoxes) => {
  */
 export const placeLabels = ({ labels, markers, zoom }) => {
   const level = getZoomLevel(zoom);
-  const markerBoxes = markers.map(({ point, size }) => {
-    const { x, y } = projectPoint(point, zoom);
-    return createBox(x, y, size);
-  });
+  const markerBoxes = markers.map((marker) => getMarkerBox(marker, zoom));
+  const namedMarkerBoxes = new Set();
   const occupiedBoxes = [...markerBoxes];
   const placedLabels = [];
   for (const label of labels) {
@@ -38,7 +41,7 @@ export const placeLabels = ({ labels, markers, zoom }) => {
     if (!isLabelKindShown(label.kind, level)) continue;
     const size = getLabelSize(label.kind, label.text);
     const pixel = projectPoint(label.point, zoom);
-    const box = getCandidateBoxes(label.kind, pixel, size, markerBoxes).find(
+    const box = getCandidateBoxes(label.kind, pixel, size, { markerBoxes, namedMarkerBoxes }).find(
       (candidate) => !findCollision(candidate, occupiedBoxes),
     );
     if (!box) continue;

@@ -18,7 +18,7 @@ const LABEL_MARGIN_DP = 30;
  * @param {import('./camera.js').Camera} options.camera
  * @param {{ width: number, height: number }} options.size
  * @param {object} [options.linePath] From `createPath`.
- * @param {{ lat: number, lng: number }[]} [options.markedPoints] Stops and pins, which labels avoid.
+ * @param {{ lat: number, lng: number }[]} [options.markedPoints] Stops and pins, which the other markers avoid.
  * @param {(countryCode: string) => string} options.getCountryName
  */
 export const getMapFeatures = ({
@@ -33,15 +33,21 @@ export const getMapFeatures = ({
   const level = getZoomLevel(camera.zoom);
   const viewBounds = getViewBounds(camera, size, SHAPE_MARGIN_DP);
   const { polygons, line } = getMapShapes({ scene, linePath, level, viewBounds });
+  const pointMarkers = markedPoints.map((point) => ({ point, size: POINT_MARKER_SIZE }));
   const zoneMarkers = separateMarkers(
     getZoneMarkers(scene, level, getViewBounds(camera, size, MARKER_MARGIN_DP)),
+    pointMarkers,
     camera.zoom,
   );
+  const candidates = labelSource.findLabels(level, getViewBounds(camera, size, LABEL_MARGIN_DP));
   const labels = placeLabels({
-    labels: labelSource
-      .findLabels(level, getViewBounds(camera, size, LABEL_MARGIN_DP))
-      .map((label) => (label.kind === 'country' ? { ...label, text: getCountryName(label.text) } : label)),
-    markers: [...markedPoints.map((point) => ({ point, size: POINT_MARKER_SIZE })), ...zoneMarkers],
+    labels: [
+      ...candidates.filter(({ kind }) => kind !== 'country'),
+      ...candidates
+        .filter(({ kind }) => kind === 'country')
+        .map((label) => ({ ...label, text: getCountryName(label.text) })),
+    ],
+    markers: [...pointMarkers, ...zoneMarkers],
     zoom: camera.zoom,
   });
   return { polygons, line, zoneMarkers, labels };

@@ -1,5 +1,5 @@
-import { projectPoint, unprojectPixel } from './projection.js';
-import { createBox, findCollision, getBoxesAround } from './screenBoxes.js';
+import { unprojectPixel } from './projection.js';
+import { createBox, findCollision, getBoxesAround, getMarkerBox } from './screenBoxes.js';
 
 const findNearestFreeBox = (box, size, obstacle, occupiedBoxes) => {
   const getDistance = ({ x, y }) => Math.hypot(x - box.x, y - box.y);
@@ -10,14 +10,18 @@ const findNearestFreeBox = (box, size, obstacle, occupiedBoxes) => {
     .find((candidate) => !findCollision(candidate, occupiedBoxes));
 };
 
-/** Moves each marker that would overlap an earlier one to the nearest free position beside it, if any. */
-export const separateMarkers = (markers, zoom) => {
-  const occupiedBoxes = [];
+/**
+ * Moves each marker that would overlap an earlier one to a free position beside it. A ban or notice also
+ * moves out from under `pointMarkers`. A green count stays there: beside a stop it would read as a stop's number.
+ */
+export const separateMarkers = (markers, pointMarkers, zoom) => {
+  const pointBoxes = pointMarkers.map((marker) => getMarkerBox(marker, zoom));
+  const occupiedBoxes = [...pointBoxes];
   return markers.map((marker) => {
-    const { x, y } = projectPoint(marker.point, zoom);
-    const box = createBox(x, y, marker.size);
+    const box = getMarkerBox(marker, zoom);
     const obstacle = findCollision(box, occupiedBoxes);
-    const freeBox = obstacle && findNearestFreeBox(box, marker.size, obstacle, occupiedBoxes);
+    const shouldMove = obstacle && (marker.status !== 'normal' || !pointBoxes.includes(obstacle));
+    const freeBox = shouldMove ? findNearestFreeBox(box, marker.size, obstacle, occupiedBoxes) : undefined;
     occupiedBoxes.push(freeBox ?? box);
     return freeBox ? { ...marker, point: unprojectPixel(freeBox, zoom) } : marker;
   });

@@ -1,3 +1,5 @@
+import { projectPoint } from './projection.js';
+
 /** A rectangle of the given size in dp, centred on `x` and `y`. */
 export const createBox = (x, y, { width, height }) => ({
   x,
@@ -28,4 +30,9 @@ export const getBoxesAround = (marker, size) => {
     createBox(marker.x - distanceX, marker.y, size),
     createBox(marker.x, marker.y - distanceY, size),
   ];
+};
+
+export const getMarkerBox = ({ point, size }, zoom) => {
+  const { x, y } = projectPoint(point, zoom);
+  return createBox(x, y, size);
 };

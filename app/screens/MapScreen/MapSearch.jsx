@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     color: palette.text,
     includeFontPadding: false,
   },
-  unreadBadge: { position: 'absolute', top: 4, right: 0 },
+  unreadBadge: { position: 'absolute', top: 5, right: 2 },
   // The margins leave room for the card's shadow inside the scroll view.
   suggestions: { flexGrow: 0, marginHorizontal: -spacing.lg },
   suggestionContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },

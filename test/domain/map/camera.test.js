@@ -3,10 +3,13 @@ import {
   getFocusCamera,
   getViewBounds,
   isOutsidePanBounds,
+  limitRuralZoom,
   MAX_ZOOM,
   PAN_BOUNDS,
 } from '../../../app/domain/map/camera.js';
 import { getMetersPerPixel, projectPoint } from '../../../app/domain/map/projection.js';
+import { createZoneIndex } from '../../../app/domain/zoneIndex.js';
+import { buildZone } from '../../support/builders.js';
 import { BERLIN, PHONE_SIZE } from './support.js';
 
 const getScreenY = (lat, camera) =>
@@ -52,4 +55,10 @@ test('a camera over the Atlantic is moved to the edge of the pan bounds', () => 
 
 test('a rounding error at the edge of the pan bounds does not count as outside', () => {
   expect(isOutsidePanBounds({ center: { lat: 50, lng: PAN_BOUNDS[0] - 0.001 }, zoom: 6 })).toBe(false);
+});
+
+test('the deepest zooms are allowed near a zone only', () => {
+  const zoneIndex = createZoneIndex([buildZone()]);
+  const getZoom = (lng) => limitRuralZoom({ center: { lat: 52.5, lng }, zoom: MAX_ZOOM }, zoneIndex).zoom;
+  expect([13.6, 14].map(getZoom)).toEqual([MAX_ZOOM, 11]);
 });

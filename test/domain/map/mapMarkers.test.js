@@ -37,6 +37,12 @@ describe('zone markers', () => {
     expect(distance).toBeGreaterThanOrEqual((ban.size.width + normal.size.width) / 2);
   });
 
+  test('a ban moves out from under a stop', () => {
+    const options = { zones: [buildZone()], notices: [buildNotice()], markedPoints: [BERLIN], zoom: 5 };
+    const [{ point }] = drawMap(options).zoneMarkers;
+    expect(Math.abs(projectPoint(point, 5).y - projectPoint(BERLIN, 5).y)).toBeGreaterThanOrEqual(30);
+  });
+
   test('a cluster separates at a deeper zoom', () => {
     expect(drawMap({ zones: neighbours, zoom: 9 }).zoneMarkers).toHaveLength(2);
   });
@@ -72,6 +78,11 @@ describe('labels', () => {
   test('a label avoids a stop', () => {
     const { labels } = drawMap({ labels: [buildLabel()], markedPoints: [BERLIN], zoom: 8 });
     expect(labels[0].offset.y).toBeGreaterThan(20);
+  });
+
+  test('a marker is named after the most important place under it only', () => {
+    const labels = [buildLabel(), buildLabel({ text: 'Teltow', point: { lat: 52.4, lng: 13.3 }, level: 6 })];
+    expect(getTexts(drawMap({ labels, markedPoints: [BERLIN], zoom: 6 }))).toEqual(['Berlin']);
   });
 
   test('a country is named in the language of the user, and only at overview zooms', () => {

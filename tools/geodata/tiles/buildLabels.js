@@ -3,10 +3,10 @@ import { MAX_ZOOM, MIN_ZOOM } from '../../../app/domain/map/camera.js';
 import { encodeLabelCells } from '../../../app/domain/map/labelCells.js';
 import { getLabelSize, isLabelKindShown } from '../../../app/domain/map/labelMetrics.js';
 import { getWorldSize, projectPoint } from '../../../app/domain/map/projection.js';
-import { readCountryCandidates, readPlaceCandidates, readRoadCandidates } from './labelCandidates.js';
+import { readCountryLabels, readPlaceCandidates, readRoadCandidates } from './labelCandidates.js';
 
 /** Free space around a label in dp. It sets the density, and leaves room for zone markers. */
-const LABEL_SPACINGS = { country: 0, road: 24, default: 10 };
+const LABEL_SPACINGS = { road: 24, default: 10 };
 const ROAD_REPEAT_DISTANCE_DP = 300;
 /** Places that first appear at this level or deeper are kept only where the level has tiles. */
 const VILLAGE_LEVEL = 11;
@@ -14,7 +14,7 @@ const MAX_TEXT_LENGTH = 26;
 
 const getBox = (label, level, spacing) => {
   const { x, y } = projectPoint(label.point, level);
-  const { width, height } = getLabelSize(label.kind, label.measuredText ?? label.text);
+  const { width, height } = getLabelSize(label.kind, label.text);
   return {
     minX: x - width / 2 - spacing,
     minY: y - height / 2 - spacing,
@@ -48,7 +48,9 @@ const assignLevels = (candidates) => {
     const boxTree = new RBush().load(shownLabels.map((label) => getBox(label, level, 0)));
     for (const candidate of candidates) {
       const isEligible = candidate.minLevel <= level && isLabelKindShown(candidate.kind, level);
-      if (!isEligible || assignedCandidates.has(candidate) || !hasRoom(candidate, level, boxTree)) continue;
+      if (!isEligible || assignedCandidates.has(candidate)) continue;
+      // A metropolis never waits for room, or a suburb's name would stand in for it.
+      if (candidate.kind !== 'metropolis' && !hasRoom(candidate, level, boxTree)) continue;
       assignedCandidates.add(candidate);
       labels.push({ ...candidate, level });
       boxTree.insert(getBox(candidate, level, 0));
@@ -64,14 +66,18 @@ export const buildLabels = async (naturalEarthDirectory, hasTile) => {
       text.length <= MAX_TEXT_LENGTH &&
       (minLevel < VILLAGE_LEVEL || hasTile(getTileAt(point, VILLAGE_LEVEL))),
   );
-  const isMinorPlace = ({ kind }) => kind === 'town' || kind === 'district';
-  const labels = assignLevels([
-    ...(await readCountryCandidates(naturalEarthDirectory)),
-    ...places.filter((place) => !isMinorPlace(place)),
-    ...(await readRoadCandidates(naturalEarthDirectory)),
-    ...places.filter(({ kind }) => kind === 'town'),
-    ...places.filter(({ kind }) => kind === 'district'),
-  ]);
+  const getPlaces = (kind) => places.filter((place) => place.kind === kind);
+  // The app fits country names into the space that the other labels leave.
+  const labels = [
+    ...(await readCountryLabels(naturalEarthDirectory)),
+    ...assignLevels([
+      ...getPlaces('metropolis'),
+      ...getPlaces('city'),
+      ...(await readRoadCandidates(naturalEarthDirectory)),
+      ...getPlaces('town'),
+      ...getPlaces('district'),
+    ]),
+  ];
   console.log(`Built ${labels.length} labels.`);
   return encodeLabelCells(labels);
 };

@@ -6,14 +6,14 @@ import { getLines, isMotorway, readNaturalEarthLayer } from './naturalEarth.js';
 // A candidate is `{ kind, text, point, minLevel }`. Each list is in order of priority.
 
 const MIN_POPULATIONS_BY_LEVEL = [
-  [3, 3e6],
+  [3, 1_500_000],
   [4, 900_000],
   [5, 300_000],
   [6, 100_000],
   [7, 40_000],
   [8, 15_000],
   [9, 5000],
-  [10, 3000],
+  [10, 1500],
   [11, 0],
 ];
 const MIN_DISTRICT_LEVEL = 10;
@@ -28,22 +28,20 @@ const isNearPanBounds = ({ lat, lng }) =>
   lat < PAN_BOUNDS[3] + MARGIN_DEGREES;
 
 /** A country's text is its ISO code, which the app turns into a name in the user's language. */
-export const readCountryCandidates = async (naturalEarthDirectory) =>
+export const readCountryLabels = async (naturalEarthDirectory) =>
   (await readNaturalEarthLayer(naturalEarthDirectory, 'cultural/admin_0_countries'))
     // This layer pads its text fields with NUL characters.
     .map(({ properties }) => ({
       ...properties,
       ISO_A2_EH: properties.ISO_A2_EH.replaceAll('\0', ''),
-      NAME: properties.NAME.replaceAll('\0', ''),
     }))
     .filter(({ ISO_A2_EH, POP_EST }) => /^[A-Z]{2}$/.test(ISO_A2_EH) && POP_EST > 300_000)
     .sort((first, second) => second.POP_EST - first.POP_EST)
-    .map(({ ISO_A2_EH, NAME, LABEL_X, LABEL_Y, POP_EST }) => ({
+    .map(({ ISO_A2_EH, LABEL_X, LABEL_Y, POP_EST }) => ({
       kind: 'country',
       text: ISO_A2_EH,
-      measuredText: NAME,
       point: { lat: LABEL_Y, lng: LABEL_X },
-      minLevel: POP_EST > 5e6 ? 3 : 4,
+      level: POP_EST > 8e6 ? 4 : 5,
     }))
     .filter(({ point }) => isNearPanBounds(point));
 
