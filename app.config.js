@@ -1,8 +1,11 @@
 const { version } = require('./package.json');
 
+const LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pl', 'ro', 'cs'];
 const APP_ID = process.env.APP_ID ?? 'com.zoneahead.app';
 const ACCENT_COLOR = '#1D4ED8';
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const getLocationPurpose = (language) => require(`./app/locales/${language}.json`).common?.locationPurpose;
 
 module.exports = {
   name: 'ZoneAhead',
@@ -15,6 +18,12 @@ module.exports = {
   primaryColor: ACCENT_COLOR,
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [
+      language,
+      { ios: { NSLocationWhenInUseUsageDescription: getLocationPurpose(language) } },
+    ]),
+  ),
   android: {
     package: APP_ID,
     adaptiveIcon: {
@@ -35,11 +44,11 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: '#FFFFFF' },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'de', 'fr', 'es', 'it', 'nl', 'pl', 'ro', 'cs'] }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'ZoneAhead uses your location only to centre the map.',
+        locationWhenInUsePermission: getLocationPurpose('en'),
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
