@@ -32,6 +32,8 @@ await runCommand(async () => {
   const config = loadConfig(readEnvironment());
   const pool = createPool(config.databaseUrl, {
     max: config.databasePoolSize,
+    // Idle connections stay open: a new one has to authenticate and plan its statements again.
+    min: config.databasePoolSize,
     query_timeout: QUERY_TIMEOUT_MS,
   });
   const mailer = createMailer(config);

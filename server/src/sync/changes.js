@@ -3,6 +3,7 @@ import { COLLECTIONS } from './collections.js';
 
 const MAX_PAGE_BYTES = 1_000_000;
 const MAX_PAGE_RECORDS = 2500;
+const FETCH_SIZE = 250;
 
 // Declares the types of $1 and $2, which a statement for a Basic account would otherwise leave unused.
 const ACCOUNT_CLAUSE = 'WITH account AS (SELECT $1::uuid, $2::uuid)';
@@ -39,7 +40,7 @@ function selectChanges(collection) {
   const { name, table, idColumn, isDeleted, byteCount } = collection;
   const key = `('${name}/' || ${idColumn}) COLLATE "C"`;
   return `(
-    SELECT changed_at, ${key} AS key, '${name}' AS collection, ${idColumn}::text AS id, ${isDeleted} AS is_deleted,
+    SELECT changed_at, ${key} AS key, '${name}' AS collection, ${idColumn}::text AS id, ${isDeleted} AS "isDeleted",
       CASE WHEN ${isDeleted} THEN 40 ELSE ${byteCount} END AS byte_count
     FROM ${table}
     WHERE ${getOwnerCondition(collection)} AND changed_at >= $3 AND (changed_at > $3 OR ${key} > $4)
@@ -47,25 +48,37 @@ function selectChanges(collection) {
     ORDER BY changed_at, key LIMIT ${MAX_PAGE_RECORDS + 1})`;
 }
 
+/** A cursor merges the collections lazily, so a page of 50 outlines does not read 2,500 rows of each. */
+async function* iterateChanges(client, account, { position, deletedAfter }) {
+  await client.query(
+    `DECLARE changes NO SCROLL CURSOR FOR ${ACCOUNT_CLAUSE}
+     ${getVisibleCollections(account).map(selectChanges).join(' UNION ALL ')}
+     ORDER BY changed_at, key`,
+    [account.org_id, account.user_id, position.changedAt, position.key, deletedAfter],
+  );
+  let rows;
+  do {
+    ({ rows } = await client.query(`FETCH ${FETCH_SIZE} FROM changes`));
+    yield* rows;
+  } while (rows.length === FETCH_SIZE);
+}
+
 /**
  * Lists one page of changes after `position`, in commit order across all collections. There is no
  * upper bound: a record edited between two pages moves to a later page instead of going missing,
  * so the pages add up to the last page's snapshot. Tombstones up to `deletedAfter` are left out.
- * @param {{ changedAt: string, key: ?string }} position A null `key` skips every record at `changedAt`.
+ * A null `position.key` skips every record at `position.changedAt`. Call it once per transaction.
+ * @param {{ position: { changedAt: string, key: ?string }, deletedAfter: string }} progress
  */
-export async function listChanges(client, account, { position, deletedAfter }) {
-  const { rows } = await client.query(
-    `${ACCOUNT_CLAUSE}
-     SELECT format_timestamp(changed_at) AS "changedAt", key, collection, id, is_deleted AS "isDeleted", is_last
-     FROM (
-       SELECT *, row_number() OVER commit_order AS row_number, sum(byte_count) OVER commit_order AS total_bytes,
-         lead(key) OVER commit_order IS NULL AS is_last
-       FROM (${getVisibleCollections(account).map(selectChanges).join(' UNION ALL ')}) changes
-       WINDOW commit_order AS (ORDER BY changed_at, key)
-     ) numbered_changes
-     WHERE row_number = 1 OR (row_number <= ${MAX_PAGE_RECORDS} AND total_bytes <= ${MAX_PAGE_BYTES})
-     ORDER BY row_number`,
-    [account.org_id, account.user_id, position.changedAt, position.key, deletedAfter],
-  );
-  return { changes: rows, hasMore: rows.length > 0 && !rows.at(-1).is_last };
+export async function listChanges(client, account, progress) {
+  const changes = [];
+  let byteCount = 0;
+  for await (const change of iterateChanges(client, account, progress)) {
+    byteCount += change.byte_count;
+    const isPageFull =
+      changes.length === MAX_PAGE_RECORDS || (changes.length > 0 && byteCount > MAX_PAGE_BYTES);
+    if (isPageFull) return { changes, hasMore: true };
+    changes.push(change);
+  }
+  return { changes, hasMore: false };
 }

@@ -11,9 +11,9 @@ const START_OF_TIME = new Date(0).toISOString();
 const NO_CHANGES = { recordTexts: {}, deleted: {} };
 
 // Pages queue here instead of filling the pool, so that a wave of first syncs, or of downloads after
-// an outline import, leaves connections for other requests.
-const FULL_PAGE_CONCURRENCY = 2;
-const INCREMENTAL_PAGE_CONCURRENCY = 3;
+// an outline import, leaves connections and CPU time for other requests.
+const FULL_PAGE_CONCURRENCY = 1;
+const INCREMENTAL_PAGE_CONCURRENCY = 2;
 
 function getScopeKey({ user_id, org_id, role, tier }, { epoch }) {
   return hashText([user_id, org_id, role, tier, epoch].join()).toString('base64url', 0, 12);
@@ -60,7 +60,7 @@ function readChangedPage(pool, account, progress) {
     const { changes, hasMore } = await listChanges(client, account, progress);
     const records = await readChangedRecords(client, account, changes);
     if (!hasMore) return { ...records, nextCursor: clock.changed_at };
-    const { changedAt, key } = changes.at(-1);
+    const { changed_at: changedAt, key } = changes.at(-1);
     return { ...records, nextPageToken: encodePageToken({ ...progress, position: { changedAt, key } }) };
   });
 }
