@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { getZoneSearchText } from '../components/map/bundledLabels.js';
 import { useServices } from '../context/ServicesContext.jsx';
 import { createTextSearch } from '../domain/textSearch.js';
 import { parseCoordinates } from '../domain/trips/coordinates.js';
@@ -22,12 +23,12 @@ export const usePlaceFinders = () => {
   const { today, tomorrow } = useDays();
 
   return useMemo(() => {
-    // The shortest name is the closest match. The slug adds the town's English name.
+    // The shortest name is the closest match.
     const searchZones = createTextSearch(
       zones
         .filter((zone) => isZoneInForce(zone, today) || isZoneInForce(zone, tomorrow))
         .sort((first, second) => first.name.length - second.name.length),
-      (zone) => `${zone.name} ${zone.slug}`,
+      getZoneSearchText,
     );
     return {
       findLocalPlaces: (query) => {

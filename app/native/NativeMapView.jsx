@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView from 'react-native-maps';
 import { MAX_ZOOM, MIN_ZOOM } from '../domain/map/camera.js';
 import BundledTiles from './map/BundledTiles.jsx';
@@ -7,6 +7,8 @@ import { toCamera, toPoint, toRegion } from './map/mapRegion.js';
 import { NativeLine, NativeMarker, NativePolygon } from './map/NativeOverlays.jsx';
 
 const ANIMATION_DURATION_MS = 400;
+// On Apple Maps the library derives its zoom limits from 512 dp tiles, so they count one level lower.
+const ZOOM_LIMIT_OFFSET = Platform.OS === 'ios' ? -1 : 0;
 
 /** `services.MapView` on react-native-maps. It only draws; docs/map.md describes the props. */
 const NativeMapView = ({
@@ -42,8 +44,8 @@ const NativeMapView = ({
       mapType="none"
       userInterfaceStyle="light"
       initialRegion={initialRegion}
-      minZoomLevel={MIN_ZOOM}
-      maxZoomLevel={MAX_ZOOM}
+      minZoomLevel={MIN_ZOOM + ZOOM_LIMIT_OFFSET}
+      maxZoomLevel={MAX_ZOOM + ZOOM_LIMIT_OFFSET}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}

@@ -53,6 +53,12 @@ test('bundled tiles replace the base map, with the backdrop under the detail', a
   ]);
 });
 
+test('the zoom limits are given on the scale of the platform', async () => {
+  await renderMap();
+  const { minZoomLevel, maxZoomLevel } = getProps(MapView);
+  expect([minZoomLevel, maxZoomLevel]).toEqual({ ios: [2, 13], android: [3, 14] }[Platform.OS]);
+});
+
 test('the region that the map starts with is reported as the same camera', async () => {
   const onCameraChange = jest.fn();
   await renderMap({ onCameraChange });

@@ -1,11 +1,8 @@
 import { useMemo } from 'react';
-import labelCells from '../../../assets/mapLabels.json';
-import { createLabelSource } from '../../domain/map/labelCells.js';
 import { getMapFeatures } from '../../domain/map/mapFeatures.js';
 import { createPath } from '../../domain/map/path.js';
 import { useFormat } from '../../hooks/useFormat.js';
-
-const labelSource = createLabelSource(labelCells);
+import { labelSource } from './bundledLabels.js';
 
 /** The shapes, markers and labels for `camera`. */
 export const useMapFeatures = ({ scene, camera, size, linePoints, stops, pin, userLocation }) => {

@@ -9,9 +9,8 @@ const PLACE_SIZE = { width: 8, height: 8 };
 
 const getCandidateBoxes = (kind, { x, y }, size, { markerBoxes, namedMarkerBoxes }) => {
   const centredBox = createBox(x, y, size);
-  if (kind === 'road') return [centredBox];
-  // A country name that moved sideways would lie in the neighbouring country.
-  if (kind === 'country') return [0, -1, 1].map((step) => createBox(x, y + step * size.height, size));
+  // Moved aside, these would lie beside the road or in the neighbouring country.
+  if (kind === 'road' || kind === 'country') return [centredBox];
   const placeBox = createBox(x, y, PLACE_SIZE);
   const coveringBox = findCollision(placeBox, markerBoxes);
   if (!coveringBox) return [centredBox, ...getBoxesAround(placeBox, size)];

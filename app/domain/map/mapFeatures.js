@@ -6,7 +6,7 @@ import { separateMarkers } from './markerPlacement.js';
 import { getZoneMarkers } from './zoneMarkers.js';
 
 // Features are prepared beyond the edge of the view, so that they are in place during the next pan.
-const SHAPE_MARGIN_DP = 150;
+const SHAPE_MARGIN_DP = 130;
 const MARKER_MARGIN_DP = 80;
 const LABEL_MARGIN_DP = 30;
 

@@ -2,9 +2,9 @@ import { doBoundsIntersect } from './bounds.js';
 import { simplifyPath } from './path.js';
 
 export const MAX_VERTEX_COUNT = 10000;
-/** A smaller zone is hidden by its marker. */
-const MIN_ZONE_SIZE_DP = 18;
-const MIN_RING_SIZE_DP = 3;
+/** A smaller zone is all but hidden by its marker. */
+const MIN_ZONE_SIZE_DP = 24;
+const MIN_RING_SIZE_DP = 4;
 const MIN_RING_POSITION_COUNT = 4;
 
 const isRingVisible = (ring, level, viewBounds) =>

@@ -24,7 +24,7 @@ const renderSectionHeader = ({ section }) => (
   />
 );
 
-/** Every zone by country. It offers screen readers what the map offers to the eye. */
+/** Every zone by country. It is also the screen reader's alternative to the map. */
 const ZoneListScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const openZone = useOpenZone();

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getZoneSearchText } from '../../components/map/bundledLabels.js';
 import { getZoneItems, groupByCountry } from '../../domain/map/zoneLists.js';
 import { createTextSearch } from '../../domain/textSearch.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -11,9 +12,8 @@ export const useZoneSections = ({ query, date }) => {
   const { formatCountry } = useFormat();
   const zones = useRecords('zones');
   const notices = useRecords('notices');
-  // The slug has the English name of the city, and the zone's name the local one.
   const searchZones = useMemo(
-    () => createTextSearch(zones, (zone) => `${zone.name} ${zone.slug} ${formatCountry(zone.country)}`),
+    () => createTextSearch(zones, (zone) => `${getZoneSearchText(zone)} ${formatCountry(zone.country)}`),
     [zones, formatCountry],
   );
   const collator = useMemo(() => new Intl.Collator(i18n.language), [i18n.language]);
