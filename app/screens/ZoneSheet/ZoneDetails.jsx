@@ -13,6 +13,7 @@ import EntryCheck from './EntryCheck.jsx';
 import ExemptionSection from './ExemptionSection.jsx';
 import NoticeDays from './NoticeDays.jsx';
 import OverlappingZones from './OverlappingZones.jsx';
+import ReliabilityNote from './ReliabilityNote.jsx';
 import RuleSection from './RuleSection.jsx';
 import { useOverlappingZones } from './useOverlappingZones.js';
 import ValidityBanner from './ValidityBanner.jsx';
@@ -47,6 +48,7 @@ const ZoneDetails = ({ zone, initialDate, initialVehicleId, onOpenZone }) => {
       />
       <Column gap={6}>
         <DataAgeLabel />
+        <ReliabilityNote zone={zone} />
         <Disclaimer />
       </Column>
       <NoticeDays zone={zone} notices={notices} />
