@@ -98,3 +98,10 @@ test('an approximate outline and unverified rules are labelled', async () => {
   expect(screen.getByText('The real boundary can be up to 1.5 km away.')).toBeOnTheScreen();
   expect(screen.getByText('Rules not yet verified')).toBeOnTheScreen();
 });
+
+test('an abolished zone names its end and asks for no badge', async () => {
+  await openZone({ zones: [buildZone({ valid_to: '2025-04-21', required_credential: 'badge' })] });
+
+  expect(screen.getByText('This zone ended on 21 Apr 2025.')).toBeOnTheScreen();
+  expect(screen.queryByText('Badge required')).not.toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import Column from '../../components/Column.jsx';
 import Disclaimer from '../../components/Disclaimer.jsx';
 import FleetAccessCard from '../../components/fleet/FleetAccessCard.jsx';
 import { useAccess } from '../../hooks/useAccess.js';
+import { useDays } from '../../hooks/useDays.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { useSelectedVehicle } from '../../hooks/useSelectedVehicle.js';
 import { useShownDay } from '../../hooks/useShownDay.js';
@@ -22,11 +23,13 @@ import ZoneFacts from './ZoneFacts.jsx';
 const ZoneDetails = ({ zone, initialDate, initialVehicleId, onOpenZone }) => {
   const { hasFeature, isManager } = useAccess();
   const { rules, exemptions, notices } = useVerdictLookup().getZoneRecords(zone.id);
+  const { today } = useDays();
   const [date, setDate] = useShownDay(initialDate);
   const [vehicleId, setVehicleId] = useState(initialVehicleId);
   const { vehicle: usualVehicle, selectVehicle } = useSelectedVehicle();
   const vehicle = useRecord('vehicles', vehicleId) ?? usualVehicle;
   const overlaps = useOverlappingZones({ zone, vehicle, date });
+  const hasEnded = Boolean(zone.valid_to) && zone.valid_to < today;
 
   const changeVehicle = (id) => {
     setVehicleId(id);
@@ -37,7 +40,7 @@ const ZoneDetails = ({ zone, initialDate, initialVehicleId, onOpenZone }) => {
   return (
     <>
       <ValidityBanner zone={zone} date={date} />
-      <CredentialRequirement zone={zone} />
+      {!hasEnded && <CredentialRequirement zone={zone} />}
       <EntryCheck
         zone={zone}
         vehicle={vehicle}
@@ -51,12 +54,12 @@ const ZoneDetails = ({ zone, initialDate, initialVehicleId, onOpenZone }) => {
         <ReliabilityNote zone={zone} />
         <Disclaimer />
       </Column>
-      <NoticeDays zone={zone} notices={notices} />
+      {!hasEnded && <NoticeDays zone={zone} notices={notices} />}
       <OverlappingZones overlaps={overlaps} onOpenZone={openZone} />
       {isManager && hasFeature('fleet') && <FleetAccessCard zoneId={zone.id} date={date} />}
       <Column gap={0}>
-        <RuleSection rules={rules} date={date} />
-        <ExemptionSection exemptions={exemptions} />
+        {!hasEnded && <RuleSection rules={rules} date={date} />}
+        {!hasEnded && <ExemptionSection exemptions={exemptions} />}
         <ZoneFacts zone={zone} />
       </Column>
     </>
