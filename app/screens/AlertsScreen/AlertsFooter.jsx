@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Column from '../../components/Column.jsx';
-import ResultFootNotes from '../../components/fleet/ResultFootNotes.jsx';
+import ResultFootNotes from '../../components/verdict/ResultFootNotes.jsx';
 import FootNote from '../../components/FootNote.jsx';
 import ListRow from '../../components/ListRow.jsx';
 import RowGroup from '../../components/RowGroup.jsx';

@@ -6,7 +6,7 @@ import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
 import CheckboxIcon from '../../components/CheckboxIcon.jsx';
 import Column from '../../components/Column.jsx';
-import ReadOnlyNote from '../../components/fleet/ReadOnlyNote.jsx';
+import ReadOnlyNote from '../../components/vehicles/ReadOnlyNote.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import Screen from '../../components/Screen.jsx';
 import { scrollBodyProps } from '../../components/ScrollBody.jsx';

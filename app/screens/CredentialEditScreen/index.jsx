@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import MissingRecordScreen from '../../components/fleet/MissingRecordScreen.jsx';
+import MissingRecordScreen from '../../components/MissingRecordScreen.jsx';
 import { toCredentialType } from '../../domain/credentialRecords.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { useSortedVehicles } from '../../hooks/useSortedVehicles.js';

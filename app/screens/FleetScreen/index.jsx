@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.jsx';
-import EmptyFleet from '../../components/fleet/EmptyFleet.jsx';
+import EmptyFleet from '../../components/vehicles/EmptyFleet.jsx';
 import Screen from '../../components/Screen.jsx';
 import ScrollBody from '../../components/ScrollBody.jsx';
 import StatusBanners from '../../components/StatusBanners.jsx';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import CredentialList from '../../components/credentials/CredentialList.jsx';
-import MissingRecordScreen from '../../components/fleet/MissingRecordScreen.jsx';
+import MissingRecordScreen from '../../components/MissingRecordScreen.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import Screen from '../../components/Screen.jsx';
 import { palette } from '../../constants/theme.js';

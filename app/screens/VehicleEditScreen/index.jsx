@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import MissingRecordScreen from '../../components/fleet/MissingRecordScreen.jsx';
+import MissingRecordScreen from '../../components/MissingRecordScreen.jsx';
 import { useRecord } from '../../hooks/useRecord.js';
 import VehicleForm from './VehicleForm.jsx';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
-import ReadOnlyNote from '../../components/fleet/ReadOnlyNote.jsx';
+import ReadOnlyNote from '../../components/vehicles/ReadOnlyNote.jsx';
 import Screen from '../../components/Screen.jsx';
 import { scrollBodyProps } from '../../components/ScrollBody.jsx';
 import { useAccess } from '../../hooks/useAccess.js';

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
 import Column from '../../components/Column.jsx';
-import VehicleLimitBanner from '../../components/fleet/VehicleLimitBanner.jsx';
+import VehicleLimitBanner from '../../components/vehicles/VehicleLimitBanner.jsx';
 import ListRow from '../../components/ListRow.jsx';
 import MetricRow from '../../components/MetricRow.jsx';
 import SegmentedControl from '../../components/SegmentedControl.jsx';

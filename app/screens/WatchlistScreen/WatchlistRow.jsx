@@ -11,7 +11,7 @@ import { useDays } from '../../hooks/useDays.js';
 import { useOpenZone } from '../../hooks/useOpenZone.js';
 import { usePendingIds } from '../../hooks/usePendingIds.js';
 import { useVerdictLookup } from '../../hooks/useVerdictLookup.js';
-import WatchButton from '../ZoneSheet/WatchButton.jsx';
+import WatchButton from '../../components/alerts/WatchButton.jsx';
 
 /** A zone with tomorrow's status and its watch switch. */
 const WatchlistRow = ({ zone }) => {

@@ -5,7 +5,7 @@ import { SectionList } from 'react-native';
 import OpenMapButton from '../../components/alerts/OpenMapButton.jsx';
 import Column from '../../components/Column.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
-import ResultFootNotes from '../../components/fleet/ResultFootNotes.jsx';
+import ResultFootNotes from '../../components/verdict/ResultFootNotes.jsx';
 import FootNote from '../../components/FootNote.jsx';
 import Screen from '../../components/Screen.jsx';
 import ScrollBody, { scrollBodyProps } from '../../components/ScrollBody.jsx';

@@ -7,7 +7,7 @@ import Row from '../../components/Row.jsx';
 import { COMPACT_FONT_SCALE, spacing } from '../../constants/theme.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen.js';
-import WatchButton from './WatchButton.jsx';
+import WatchButton from '../../components/alerts/WatchButton.jsx';
 
 const ZoneHeader = ({ zone, onClose }) => {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { groupByVerdictStatus } from '../../domain/fleet/zoneAccess.js';
 import AppText from '../AppText.jsx';
 import Row from '../Row.jsx';
-import VerdictBadge from '../verdict/VerdictBadge.jsx';
-import CollapsibleSectionList from './CollapsibleSectionList.jsx';
+import VerdictBadge from './VerdictBadge.jsx';
+import CollapsibleSectionList from '../CollapsibleSectionList.jsx';
 import ResultFootNotes from './ResultFootNotes.jsx';
 
 /** A screen's body that lists `entries` (each with an `id` and a `verdict`) by status, worst first. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
-import { useIdSelection } from '../../hooks/useIdSelection.js';
-import Button from '../Button.jsx';
-import { scrollBodyProps } from '../ScrollBody.jsx';
+import { useIdSelection } from '../hooks/useIdSelection.js';
+import Button from './Button.jsx';
+import { scrollBodyProps } from './ScrollBody.jsx';
 
 const COLLAPSED_ROW_COUNT = 3;
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../Button.jsx';
-import EmptyState from '../EmptyState.jsx';
-import Screen from '../Screen.jsx';
-import ScrollBody from '../ScrollBody.jsx';
+import Button from './Button.jsx';
+import EmptyState from './EmptyState.jsx';
+import Screen from './Screen.jsx';
+import ScrollBody from './ScrollBody.jsx';
 
 /** Shown for a vehicle, credential or zone that was deleted after the link to it was drawn. */
 const MissingRecordScreen = ({ title }) => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import IconButton from '../../components/IconButton.jsx';
+import IconButton from '../IconButton.jsx';
 import { palette, radii } from '../../constants/theme.js';
 import { useAccess } from '../../hooks/useAccess.js';
 import { useAlertPermission } from '../../hooks/useAlertPermission.js';
