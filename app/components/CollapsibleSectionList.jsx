@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 import { useIdSelection } from '../hooks/useIdSelection.js';
 import Button from './Button.jsx';
-import { scrollBodyProps } from './ScrollBody.jsx';
+import { getSyncedListProps } from './syncedListProps.jsx';
 
 const COLLAPSED_ROW_COUNT = 3;
 
 /**
- * A screen's body of `sections`, each with a `key`, `entries` and an optional `footer`. A long section
- * starts collapsed, so that the later ones are within reach however large the fleet is.
+ * A screen's body: a `header`, then `sections`, each with a `key`, `entries` and an optional `footer`.
+ * A long section starts collapsed, so that the later ones are within reach however large the fleet is.
  */
-const CollapsibleSectionList = ({ sections, ...listProps }) => {
+const CollapsibleSectionList = ({ header, sections, ...listProps }) => {
   const { t } = useTranslation();
   const { selectedIds: expandedKeys, toggleId: toggleKey } = useIdSelection();
   // Collapsing a single row would save no space.
@@ -43,7 +43,7 @@ const CollapsibleSectionList = ({ sections, ...listProps }) => {
 
   return (
     <SectionList
-      {...scrollBodyProps}
+      {...getSyncedListProps(header)}
       sections={sections.map(toListSection)}
       renderSectionFooter={renderFooter}
       stickySectionHeadersEnabled={false}

@@ -5,7 +5,7 @@ import EmptyState from './EmptyState.jsx';
 import Screen from './Screen.jsx';
 import ScrollBody from './ScrollBody.jsx';
 
-/** Shown for a vehicle, credential or zone that was deleted after the link to it was drawn. */
+/** Shown for a record that a sync has deleted. */
 const MissingRecordScreen = ({ title }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();

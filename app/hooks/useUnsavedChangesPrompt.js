@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../context/FeedbackContext.jsx';
 
 /**
- * Asks before the user leaves a screen that `hasUnsavedChanges`.
+ * Asks before the user leaves a screen that `hasUnsavedChanges`, unless `isActionAllowed` accepts the
+ * navigation action.
  * Returns `allowLeaving`, to call after saving and before navigating away.
  */
-export const useUnsavedChangesPrompt = (hasUnsavedChanges) => {
+export const useUnsavedChangesPrompt = (hasUnsavedChanges, isActionAllowed) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation } = useFeedback();
@@ -16,6 +17,7 @@ export const useUnsavedChangesPrompt = (hasUnsavedChanges) => {
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const canLeave =
       isLeavingAllowed.current ||
+      isActionAllowed?.(data.action) ||
       (await askConfirmation({
         icon: 'create-outline',
         title: t('common.unsaved.title'),

@@ -55,16 +55,18 @@ const AlertCard = ({ alert, vehicles, onMarkRead }) => {
     <Card variant={isLifted ? 'plain' : 'raised'} style={[styles.card, isLifted && styles.liftedCard]}>
       <Touchable label={label} onPress={openAlert} style={styles.summary}>
         <Column gap={0}>
-          <Row gap={spacing.sm} align="flex-start">
-            {isUnread && <View style={styles.unreadDot} />}
-            <AppText
-              variant="heading"
-              weight={isUnread ? 'semiBold' : 'medium'}
-              color={isLifted && palette.textMuted}
-              style={styles.name}
-            >
-              {zone.name}
-            </AppText>
+          <Row gap={spacing.sm} align="flex-start" isSpread canWrap style={styles.header}>
+            <Row gap={spacing.sm} align="flex-start" style={styles.flexible}>
+              {isUnread && <View style={styles.unreadDot} />}
+              <AppText
+                variant="heading"
+                weight={isUnread ? 'semiBold' : 'medium'}
+                color={isLifted && palette.textMuted}
+                style={styles.name}
+              >
+                {zone.name}
+              </AppText>
+            </Row>
             <ZoneStatusBadge status={status} />
           </Row>
           <AppText variant="small">{origin}</AppText>
@@ -74,7 +76,7 @@ const AlertCard = ({ alert, vehicles, onMarkRead }) => {
       </Touchable>
       {!isLifted && <AlertImpact alert={alert} vehicles={vehicles} onPress={openAlert} />}
       {!isLifted && (
-        <Row style={styles.footer}>
+        <Row isSpread canWrap style={styles.footer}>
           <AppText variant="caption" style={styles.authority}>
             {notice.source_authority}
           </AppText>
@@ -102,11 +104,19 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: palette.accent,
   },
-  name: { flex: 1, marginTop: 3 },
+  header: { rowGap: 2 },
+  flexible: { flexShrink: 1 },
+  name: { flexShrink: 1, marginTop: 3 },
   liftedText: { color: palette.textMuted, textDecorationLine: 'line-through' },
   // The row is as high as a touch target, and takes the gap above it and the card's padding.
-  footer: { minHeight: MIN_TOUCH_TARGET, marginTop: -10, marginBottom: -12 },
-  authority: { flex: 1, paddingVertical: 10 },
+  footer: {
+    rowGap: 0,
+    alignContent: 'center',
+    minHeight: MIN_TOUCH_TARGET,
+    marginTop: -10,
+    marginBottom: -12,
+  },
+  authority: { flexShrink: 1, paddingVertical: 10 },
 });
 
 export default memo(AlertCard);

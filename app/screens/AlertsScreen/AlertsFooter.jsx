@@ -6,8 +6,8 @@ import ResultFootNotes from '../../components/verdict/ResultFootNotes.jsx';
 import FootNote from '../../components/FootNote.jsx';
 import ListRow from '../../components/ListRow.jsx';
 import RowGroup from '../../components/RowGroup.jsx';
+import { useIsTomorrowKnown } from '../../hooks/useIsTomorrowKnown.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { useIsTomorrowKnown } from './useIsTomorrowKnown.js';
 
 const AlertsFooter = ({ hasAlertsTomorrow = false }) => {
   const { t } = useTranslation();

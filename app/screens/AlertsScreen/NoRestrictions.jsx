@@ -6,8 +6,9 @@ import ListRow from '../../components/ListRow.jsx';
 import RowGroup from '../../components/RowGroup.jsx';
 import { useDataStore } from '../../hooks/useDataStore.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useIsTomorrowKnown } from '../../hooks/useIsTomorrowKnown.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { useIsTomorrowKnown } from './useIsTomorrowKnown.js';
+import { useRelevantZones } from '../../hooks/useRelevantZones.js';
 
 /** Says that tomorrow has no alert, and how much the data knows. Without `isFullScreen` it is a card. */
 const NoRestrictions = ({ isFullScreen = false }) => {
@@ -15,6 +16,7 @@ const NoRestrictions = ({ isFullScreen = false }) => {
   const { formatDateTime } = useFormat();
   const isTomorrowKnown = useIsTomorrowKnown();
   const hasWatchedZones = useRecords('watched_zones').length > 0;
+  const hasRelevantZones = useRelevantZones().size > 0;
   const time = formatDateTime(useDataStore((state) => state.lastSyncedAt));
 
   const icon = isTomorrowKnown ? 'notifications-outline' : 'time-outline';
@@ -28,10 +30,13 @@ const NoRestrictions = ({ isFullScreen = false }) => {
       </RowGroup>
     );
   }
-  if (hasWatchedZones) return <EmptyState icon={icon} title={title} message={message} />;
   return (
-    <EmptyState icon="notifications-outline" title={title} message={t('alerts.empty.nothingWatched')}>
-      <OpenMapButton />
+    <EmptyState
+      icon={icon}
+      title={title}
+      message={hasRelevantZones ? message : t('alerts.empty.nothingWatched')}
+    >
+      {!hasWatchedZones && <OpenMapButton />}
     </EmptyState>
   );
 };

@@ -14,7 +14,7 @@ const ReadLink = ({ title, ...touchableProps }) => (
 );
 
 const styles = StyleSheet.create({
-  link: { minHeight: MIN_TOUCH_TARGET, maxWidth: 160, justifyContent: 'center', marginVertical: -spacing.sm },
+  link: { minHeight: MIN_TOUCH_TARGET, flexShrink: 1, justifyContent: 'center', marginVertical: -spacing.sm },
 });
 
 export default ReadLink;

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList } from 'react-native';
 
 import PermissionBanner from '../../components/alerts/PermissionBanner.jsx';
 import AppText from '../../components/AppText.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import Screen from '../../components/Screen.jsx';
-import ScrollBody, { scrollBodyProps } from '../../components/ScrollBody.jsx';
+import ScrollBody from '../../components/ScrollBody.jsx';
 import SectionLabel from '../../components/SectionLabel.jsx';
 import StatusBanners from '../../components/StatusBanners.jsx';
+import { getSyncedListProps } from '../../components/syncedListProps.jsx';
 import SyncRefreshControl from '../../components/SyncRefreshControl.jsx';
-import { palette, spacing } from '../../constants/theme.js';
+import { palette } from '../../constants/theme.js';
 import { useAlerts } from '../../hooks/useAlerts.js';
 import { useDays } from '../../hooks/useDays.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -94,7 +95,7 @@ const AlertsScreen = ({ navigation }) => {
         </ScrollBody>
       ) : (
         <SectionList
-          {...scrollBodyProps}
+          {...getSyncedListProps(<PermissionBanner />)}
           sections={sections}
           keyExtractor={getAlertKey}
           renderItem={({ item }) => <AlertCard alert={item} vehicles={vehicles} onMarkRead={markRead} />}
@@ -102,25 +103,11 @@ const AlertsScreen = ({ navigation }) => {
           renderSectionFooter={({ section }) => (section.data.length === 0 ? <NoRestrictions /> : null)}
           stickySectionHeadersEnabled={false}
           initialNumToRender={INITIAL_ROW_COUNT}
-          refreshControl={<SyncRefreshControl />}
-          ListHeaderComponent={
-            <>
-              <StatusBanners style={styles.banner} />
-              <PermissionBanner style={styles.banner} />
-            </>
-          }
-          ListHeaderComponentStyle={styles.header}
           ListFooterComponent={<AlertsFooter hasAlertsTomorrow={hasAlertsTomorrow} />}
         />
       )}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  // The list adds its gap after the header even when there is no banner.
-  header: { marginBottom: -spacing.md },
-  banner: { marginBottom: spacing.md },
-});
 
 export default AlertsScreen;

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '../../components/Banner.jsx';
@@ -27,14 +26,13 @@ import SaveTripButton from './SaveTripButton.jsx';
 import TripMap from './TripMap.jsx';
 
 /** `trip` is what is checked: a draft, or `savedTrip` itself. Another vehicle can be tried before saving. */
-const CheckResult = ({ trip, savedTrip }) => {
+const CheckResult = ({ tripId, trip, savedTrip, triedVehicleId, onTryVehicle }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const { tomorrow } = useDays();
   const { canEdit, canEditTrip } = useAccess();
   const shareTrip = useShareTrip();
-  const [triedVehicleId, setTriedVehicleId] = useState();
   const { check, vehicle } = useTripCheck(trip, triedVehicleId);
 
   const name = trip.name ?? getDefaultTripName(trip);
@@ -61,7 +59,15 @@ const CheckResult = ({ trip, savedTrip }) => {
   );
   const renderFooter = () => {
     if (canSave && hasChanges)
-      return <SaveTripButton trip={trip} savedTrip={savedTrip} name={name} vehicleId={vehicleId} />;
+      return (
+        <SaveTripButton
+          tripId={tripId}
+          trip={trip}
+          isSaved={Boolean(savedTrip)}
+          name={name}
+          vehicleId={vehicleId}
+        />
+      );
     if (check.status !== 'past' || isDraft || !canEdit) return null;
     return (
       <Button
@@ -87,11 +93,11 @@ const CheckResult = ({ trip, savedTrip }) => {
           <VehiclePicker
             label={format.formatRelativeDay(trip.date)}
             vehicle={vehicle}
-            onChange={setTriedVehicleId}
+            onChange={onTryVehicle}
           />
           <DataAgeLabel />
         </Column>
-        <PassingVehicles check={check} date={trip.date} vehicle={vehicle} onSelect={setTriedVehicleId} />
+        <PassingVehicles check={check} date={trip.date} vehicle={vehicle} onSelect={onTryVehicle} />
         <TripMap trip={trip} />
         <CheckTimeline check={check} trip={trip} vehicle={vehicle} />
         <Column gap={spacing.sm}>

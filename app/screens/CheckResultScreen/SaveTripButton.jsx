@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.jsx';
@@ -11,8 +12,8 @@ import { useEdits } from '../../hooks/useEdits.js';
 import { useZoneIndex } from '../../hooks/useZoneIndex.js';
 import TripNameForm from './TripNameForm.jsx';
 
-/** Asks for the trip's name, saves `trip` for `vehicleId` as new or over `savedTrip`, and opens Trips. */
-const SaveTripButton = ({ trip, savedTrip, name, vehicleId }) => {
+/** Asks for the trip's name, saves `trip` for `vehicleId` under `tripId` or a new id, and opens Trips. */
+const SaveTripButton = ({ tripId, trip, isSaved, name, vehicleId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const zoneIndex = useZoneIndex();
@@ -22,11 +23,17 @@ const SaveTripButton = ({ trip, savedTrip, name, vehicleId }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // One id for all attempts, so that a second press cannot create a second trip.
   const [newTripId] = useState(createId);
-  const title = t(savedTrip ? 'trips.saveChanges' : 'trips.save');
+  // Owned here, so that the typed name survives closing the sheet.
+  const nameForm = useForm({ defaultValues: { name } });
+  const title = t(isSaved ? 'trips.saveChanges' : 'trips.save');
 
   const saveTrip = async (newName) => {
-    const fields = { ...withStoredZoneIds(trip, zoneIndex), name: newName, vehicle_id: vehicleId };
-    await saveRecord('trips', { id: newTripId, ...savedTrip, ...fields });
+    await saveRecord('trips', {
+      ...withStoredZoneIds(trip, zoneIndex),
+      id: tripId ?? newTripId,
+      name: newName,
+      vehicle_id: vehicleId,
+    });
     setIsSheetOpen(false);
     showToast(t('trips.saved'));
     navigation.popTo('Main', { screen: 'Trips' });
@@ -38,7 +45,7 @@ const SaveTripButton = ({ trip, savedTrip, name, vehicleId }) => {
       <Button icon="bookmark" title={title} onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && (
         <ModalSheet title={title} onClose={() => setIsSheetOpen(false)}>
-          <TripNameForm name={name} onSave={saveTrip} />
+          <TripNameForm form={nameForm} onSave={saveTrip} />
         </ModalSheet>
       )}
     </>

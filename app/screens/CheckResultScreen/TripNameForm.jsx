@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '../../components/Banner.jsx';
@@ -9,10 +9,10 @@ import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 const MAX_NAME_LENGTH = 120;
 
 /** `onSave(name)` rejects when the trip could not be stored; the form then stays open with the error. */
-const TripNameForm = ({ name, onSave }) => {
+const TripNameForm = ({ form: { control, handleSubmit, setError }, onSave }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { name } });
+  const formState = useFormState({ control });
 
   const submitName = handleSubmit((values) =>
     onSave(values.name.trim()).catch((error) => setError('root', { message: getErrorMessage(error) })),

@@ -1,9 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
 import Screen from '../../components/Screen.jsx';
 import ScrollBody from '../../components/ScrollBody.jsx';
@@ -21,10 +22,13 @@ import StopList from './StopList.jsx';
 import { useCheckVehicle } from './useCheckVehicle.js';
 import { useStopFields } from './useStopFields.js';
 
-const CheckForm = ({ trip, isRepeat = false, firstPlace, pin }) => {
+/** The result screen leaves for Trips only after it has saved the form's values. */
+const isSaveAction = ({ payload }) => payload?.params?.screen === 'Trips';
+
+const CheckForm = ({ trip, isRepeat, isDeleted, firstPlace, pin, triedVehicle }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
+  const { key: formRouteKey } = useRoute();
   const { tomorrow } = useDays();
   const { createId } = useEdits();
   const [recentPlaces, setRecentPlaces] = useDevicePreference('recentPlaces', []);
@@ -32,12 +36,11 @@ const CheckForm = ({ trip, isRepeat = false, firstPlace, pin }) => {
 
   const form = useForm({ defaultValues: getInitialValues({ trip, isRepeat, firstPlace, tomorrow }) });
   const { control, formState, getValues, handleSubmit } = form;
-  const { vehicle, setVehicleId } = useCheckVehicle(control, !trip);
+  const { vehicle, setVehicleId } = useCheckVehicle({ control, isNewCheck: !trip, triedVehicle });
   const stopFields = useStopFields(form, pin);
   const route = useWatch({ control, name: 'route' });
 
-  // Saving from the result closes this screen while it is not focused, and must not ask.
-  useUnsavedChangesPrompt(isFocused && (trip ? formState.isDirty : hasUserInput(stopFields.entries, route)));
+  useUnsavedChangesPrompt(trip ? formState.isDirty : hasUserInput(stopFields.entries, route), isSaveAction);
 
   const showResult = async () => {
     Keyboard.dismiss();
@@ -46,6 +49,7 @@ const CheckForm = ({ trip, isRepeat = false, firstPlace, pin }) => {
     const places = values.stops.map(({ entry }) => entry.place).filter(Boolean);
     setRecentPlaces(addRecentPlaces(recentPlaces, places));
     navigation.navigate('CheckResult', {
+      formRouteKey,
       tripId: isRepeat ? undefined : trip?.id,
       draft: {
         ...values,
@@ -56,6 +60,11 @@ const CheckForm = ({ trip, isRepeat = false, firstPlace, pin }) => {
     });
   };
 
+  // The day cannot take the keyboard focus, which is what scrolls a stop with an error into view.
+  const showErrors = (errors) => {
+    if (errors.date) scrollViewRef.current?.scrollTo({ y: 0 });
+  };
+
   const tripTitle = t(isRepeat ? 'check.form.repeatTitle' : 'check.form.editTitle');
   const stopCount = Math.max(1, stopFields.entries.filter((entry) => !isEntryBlank(entry)).length);
   const submitButton = (
@@ -63,7 +72,7 @@ const CheckForm = ({ trip, isRepeat = false, firstPlace, pin }) => {
       icon="navigate"
       title={t('check.form.submit', { count: stopCount })}
       isBusy={formState.isSubmitting}
-      onPress={handleSubmit(showResult)}
+      onPress={() => handleSubmit(showResult, showErrors)()}
     />
   );
 
@@ -71,6 +80,7 @@ const CheckForm = ({ trip, isRepeat = false, firstPlace, pin }) => {
     <Screen title={trip ? tripTitle : t('common.screen.Check')} isWhite footer={submitButton}>
       <ScrollBody ref={scrollViewRef}>
         <StatusBanners />
+        {isDeleted && <Banner tone="warning" icon="trash-outline" title={t('trips.missingTitle')} />}
         <VehiclePicker label={t('common.vehiclePicker.label')} vehicle={vehicle} onChange={setVehicleId} />
         <DayField control={control} />
         <StopList

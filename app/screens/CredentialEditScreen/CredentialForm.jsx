@@ -43,7 +43,7 @@ const CredentialForm = ({ vehicles, credential, initialType, isStored }) => {
       valid_to: credential?.valid_to ?? null,
     },
   });
-  const allowLeaving = useUnsavedChangesPrompt(formState.isDirty);
+  const allowLeaving = useUnsavedChangesPrompt(formState.isDirty || excludedIds.size > 0);
 
   const leaveIfDone = (isDone) => {
     if (!isDone) return;

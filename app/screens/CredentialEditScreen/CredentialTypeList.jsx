@@ -4,6 +4,7 @@ import { SectionList, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import CredentialMark from '../../components/CredentialMark.jsx';
 import OptionRow from '../../components/OptionRow.jsx';
+import { scrollBodyProps } from '../../components/ScrollBody.jsx';
 import SearchField from '../../components/SearchField.jsx';
 import SectionLabel from '../../components/SectionLabel.jsx';
 import { palette, spacing } from '../../constants/theme.js';
@@ -74,6 +75,7 @@ const CredentialTypeList = ({ selectedKey, onSelect }) => {
         style={styles.search}
       />
       <SectionList
+        {...scrollBodyProps}
         sections={sections}
         renderItem={renderOption}
         renderSectionHeader={({ section }) => <SectionLabel title={section.title} />}
@@ -83,7 +85,6 @@ const CredentialTypeList = ({ selectedKey, onSelect }) => {
             {t('credentials.noMatch')}
           </AppText>
         }
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
     </>
@@ -92,7 +93,7 @@ const CredentialTypeList = ({ selectedKey, onSelect }) => {
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
-  list: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  list: { gap: spacing.sm, paddingTop: spacing.sm },
 });
 
 export default CredentialTypeList;

@@ -3,14 +3,16 @@ import { useFeedback } from '../../context/FeedbackContext.jsx';
 import { isCredentialHeld, isExpiryLikelyMissing } from '../../domain/credentialRecords.js';
 import { useEditRunner } from '../../hooks/useEditRunner.js';
 import { useEdits } from '../../hooks/useEdits.js';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion.js';
 import { useVerdictLookup } from '../../hooks/useVerdictLookup.js';
 
 /** Saving and deleting. Each action resolves to whether it was done, and shows its own toast. */
 export const useCredentialActions = () => {
   const { t } = useTranslation();
-  const { saveRecord, saveRecords, deleteRecord, createId } = useEdits();
+  const { saveRecord, saveRecords, createId } = useEdits();
   const { getVehicleCredentials } = useVerdictLookup();
   const { askConfirmation } = useFeedback();
+  const confirmAndDelete = useRecordDeletion('credentials');
   const runEdit = useEditRunner();
 
   const updateCredential = (credential) =>
@@ -41,18 +43,12 @@ export const useCredentialActions = () => {
     return runEdit(() => saveRecords('credentials', records), message);
   };
 
-  const deleteCredential = async (credentialId) => {
-    const isConfirmed = await askConfirmation({
-      icon: 'trash-outline',
+  const deleteCredential = (credentialId) =>
+    confirmAndDelete(credentialId, {
       title: t('credentials.delete.title'),
       message: t('credentials.delete.message'),
-      confirmTitle: t('common.delete'),
-      isDestructive: true,
+      successMessage: t('credentials.delete.done'),
     });
-    return (
-      isConfirmed && runEdit(() => deleteRecord('credentials', credentialId), t('credentials.delete.done'))
-    );
-  };
 
   return { updateCredential, addCredential, deleteCredential };
 };

@@ -7,8 +7,6 @@ import CollapsibleSectionList from '../../components/CollapsibleSectionList.jsx'
 import ResultFootNotes from '../../components/verdict/ResultFootNotes.jsx';
 import MetricRow from '../../components/MetricRow.jsx';
 import SectionLabel from '../../components/SectionLabel.jsx';
-import StatusBanners from '../../components/StatusBanners.jsx';
-import SyncRefreshControl from '../../components/SyncRefreshControl.jsx';
 import { tones } from '../../constants/theme.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import AccessLossCard from './AccessLossCard.jsx';
@@ -16,7 +14,7 @@ import CredentialTaskCard from './CredentialTaskCard.jsx';
 import MembersRow from './MembersRow.jsx';
 import ZoneAccessCard from './ZoneAccessCard.jsx';
 
-const OverviewHeader = ({ overview }) => {
+const OverviewMetrics = ({ overview }) => {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const metrics = [
@@ -28,12 +26,7 @@ const OverviewHeader = ({ overview }) => {
       color: overview.credentialTasks.length > 0 ? tones.warning.text : undefined,
     },
   ];
-  return (
-    <Column>
-      <StatusBanners />
-      <MetricRow metrics={metrics} />
-    </Column>
-  );
+  return <MetricRow metrics={metrics} />;
 };
 
 /** Each section starts with its first few entries, so that the later sections are within reach. */
@@ -96,8 +89,7 @@ const OverviewList = ({ overview }) => {
     <CollapsibleSectionList
       sections={sections.filter(Boolean)}
       renderSectionHeader={({ section }) => <SectionLabel title={section.title} />}
-      refreshControl={<SyncRefreshControl />}
-      ListHeaderComponent={<OverviewHeader overview={overview} />}
+      header={<OverviewMetrics overview={overview} />}
       ListFooterComponent={
         <Column>
           <MembersRow />

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import Card from '../../components/Card.jsx';
 import AccessMeter from '../../components/fleet/AccessMeter.jsx';
-import PendingBanNote from '../../components/fleet/PendingBanNote.jsx';
 import FootNote from '../../components/FootNote.jsx';
 import Icon from '../../components/Icon.jsx';
 import Row from '../../components/Row.jsx';
@@ -12,6 +11,8 @@ import ZoneStatusBadge from '../../components/ZoneStatusBadge.jsx';
 import { palette, spacing } from '../../constants/theme.js';
 import { getZoneStatus } from '../../domain/zoneStatus.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen.js';
+import { usePendingBanText } from '../../hooks/usePendingBanText.js';
 import { useVerdictLookup } from '../../hooks/useVerdictLookup.js';
 
 /** How many vehicles may enter one zone today and tomorrow. The badge is the zone's status tomorrow. */
@@ -20,31 +21,41 @@ const ZoneAccessCard = ({ summary }) => {
   const navigation = useNavigation();
   const { formatDate } = useFormat();
   const { getZoneRecords } = useVerdictLookup();
+  const isCompact = useIsCompactScreen();
   const { zone, today, tomorrow } = summary;
   const status = getZoneStatus(getZoneRecords(zone.id).notices, tomorrow.date);
-  const label = t('fleet.zoneLabel', {
+  const pendingBanText = usePendingBanText(tomorrow);
+  const countText = t('fleet.zoneLabel', {
     zone: zone.name,
     today: today.counts.allowed,
     tomorrow: tomorrow.counts.allowed,
     total: today.verdicts.length,
   });
+  const label = [countText, status !== 'normal' && t(`common.zoneStatus.${status}`), pendingBanText];
 
   return (
     <Card
-      label={label}
+      label={label.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('FleetZone', { zoneId: zone.id })}
       style={styles.card}
     >
       <Row gap={spacing.sm}>
-        <AppText variant="heading" style={styles.flexible}>
-          {zone.name}
-        </AppText>
-        {status !== 'normal' && <ZoneStatusBadge status={status} />}
+        <Row gap={spacing.sm} isSpread canWrap style={styles.flexible}>
+          <AppText variant="heading" style={styles.name}>
+            {zone.name}
+          </AppText>
+          {status !== 'normal' && <ZoneStatusBadge status={status} />}
+        </Row>
         <Icon name="chevron-forward" size={18} color={palette.textMuted} />
       </Row>
       <Row gap={spacing.xl} align="flex-end">
-        <AccessMeter label={t('common.today')} access={today} style={styles.flexible} />
-        <AccessMeter label={t('common.tomorrow')} access={tomorrow} style={styles.flexible} />
+        <AccessMeter label={t('common.today')} access={today} isStacked={isCompact} style={styles.flexible} />
+        <AccessMeter
+          label={t('common.tomorrow')}
+          access={tomorrow}
+          isStacked={isCompact}
+          style={styles.flexible}
+        />
       </Row>
       {zone.valid_from > today.date && (
         <FootNote
@@ -52,7 +63,7 @@ const ZoneAccessCard = ({ summary }) => {
           text={t('fleet.inForceFrom', { date: formatDate(zone.valid_from) })}
         />
       )}
-      <PendingBanNote access={tomorrow} />
+      {pendingBanText && <FootNote icon="time-outline" text={pendingBanText} />}
     </Card>
   );
 };
@@ -60,6 +71,7 @@ const ZoneAccessCard = ({ summary }) => {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.lg },
   flexible: { flex: 1 },
+  name: { flexShrink: 1 },
 });
 
 export default ZoneAccessCard;

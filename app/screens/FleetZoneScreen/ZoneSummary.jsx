@@ -4,7 +4,7 @@ import Card from '../../components/Card.jsx';
 import Column from '../../components/Column.jsx';
 import DaySwitch from '../../components/DaySwitch.jsx';
 import AccessMeter from '../../components/fleet/AccessMeter.jsx';
-import PendingBanNote from '../../components/fleet/PendingBanNote.jsx';
+import FootNote from '../../components/FootNote.jsx';
 import ListRow from '../../components/ListRow.jsx';
 import SegmentedControl from '../../components/SegmentedControl.jsx';
 import { zoneTypeIcons } from '../../constants/statusStyles.js';
@@ -12,6 +12,7 @@ import { spacing } from '../../constants/theme.js';
 import { useDays } from '../../hooks/useDays.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useOpenZone } from '../../hooks/useOpenZone.js';
+import { usePendingBanText } from '../../hooks/usePendingBanText.js';
 
 /** The zone, the day switch and the count. A `laterDate` after tomorrow becomes a third choice of day. */
 const ZoneSummary = ({ zone, access, laterDate, onChangeDate }) => {
@@ -19,6 +20,7 @@ const ZoneSummary = ({ zone, access, laterDate, onChangeDate }) => {
   const { formatCountry, formatDate } = useFormat();
   const { today, tomorrow } = useDays();
   const openZone = useOpenZone();
+  const pendingBanText = usePendingBanText(access);
   const switchProps = { value: access.date, onChange: onChangeDate };
 
   return (
@@ -44,7 +46,7 @@ const ZoneSummary = ({ zone, access, laterDate, onChangeDate }) => {
           <DaySwitch {...switchProps} />
         )}
         <AccessMeter label={t('fleet.zone.mayEnter')} access={access} />
-        <PendingBanNote access={access} />
+        {pendingBanText && <FootNote icon="time-outline" text={pendingBanText} />}
       </Column>
     </Card>
   );

@@ -77,7 +77,7 @@ const FleetZoneScreen = ({ navigation, route }) => {
         renderEntry={renderVehicle}
         formatCount={(count) => t('vehicles.count', { count })}
         renderGroupFooter={renderCredentialButton}
-        ListHeaderComponent={
+        header={
           <Column>
             <ZoneSummary zone={zone} access={access} laterDate={initialDate} onChangeDate={setDate} />
             {vehicles.length >= MIN_SEARCHABLE_COUNT && (

@@ -1,20 +1,19 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
-import Column from '../../components/Column.jsx';
-import DataAgeLabel from '../../components/DataAgeLabel.jsx';
-import Disclaimer from '../../components/Disclaimer.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import Screen from '../../components/Screen.jsx';
-import ScrollBody, { scrollBodyProps } from '../../components/ScrollBody.jsx';
+import ScrollBody from '../../components/ScrollBody.jsx';
 import SearchField from '../../components/SearchField.jsx';
 import SectionLabel from '../../components/SectionLabel.jsx';
 import StatusBanners from '../../components/StatusBanners.jsx';
+import { getSyncedListProps } from '../../components/syncedListProps.jsx';
 import SyncRefreshControl from '../../components/SyncRefreshControl.jsx';
-import { palette, spacing } from '../../constants/theme.js';
+import ResultFootNotes from '../../components/verdict/ResultFootNotes.jsx';
+import { palette } from '../../constants/theme.js';
 import { createTripSearch, splitTripsByDay } from '../../domain/trips/tripList.js';
 import { useDays } from '../../hooks/useDays.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -43,9 +42,12 @@ const TripsScreen = ({ navigation }) => {
     { key: 'past', title: t('trips.past'), data: pastTrips },
   ].filter(({ data }) => data.length > 0);
 
-  const checkButton = (
-    <Button icon="navigate" title={t('common.screen.Check')} onPress={() => navigation.navigate('Check')} />
-  );
+  const startCheck = () => {
+    // The search would hide the trip that is saved next.
+    setQuery('');
+    navigation.navigate('Check');
+  };
+  const checkButton = <Button icon="navigate" title={t('common.screen.Check')} onPress={startCheck} />;
 
   if (trips.length === 0) {
     return (
@@ -74,31 +76,17 @@ const TripsScreen = ({ navigation }) => {
       footer={checkButton}
     >
       <SectionList
-        {...scrollBodyProps}
+        {...getSyncedListProps()}
         sections={sections}
         renderItem={renderTrip}
         renderSectionHeader={({ section }) => <SectionLabel title={section.title} />}
         stickySectionHeadersEnabled={false}
         initialNumToRender={INITIAL_ROW_COUNT}
-        refreshControl={<SyncRefreshControl />}
-        ListHeaderComponent={<StatusBanners style={styles.banners} />}
-        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={<EmptyState icon="search" tone="neutral" title={t('trips.noMatch')} />}
-        ListFooterComponent={
-          <Column gap={spacing.sm}>
-            <DataAgeLabel />
-            <Disclaimer />
-          </Column>
-        }
+        ListFooterComponent={ResultFootNotes}
       />
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  // The list adds its gap after the header even when there is no banner.
-  header: { marginBottom: -spacing.md },
-  banners: { marginBottom: spacing.md },
-});
 
 export default TripsScreen;

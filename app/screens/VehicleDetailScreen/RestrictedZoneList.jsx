@@ -53,7 +53,7 @@ const RestrictedZoneList = ({ vehicle, children }) => {
       entries={entries}
       renderEntry={renderZone}
       formatCount={(count) => t('fleet.zoneCount', { count })}
-      ListHeaderComponent={
+      header={
         <Column>
           {children}
           <SectionLabel title={t('vehicles.detail.restrictedZones')} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
 import CredentialList from '../../components/credentials/CredentialList.jsx';
 import ReadOnlyNote from '../../components/vehicles/ReadOnlyNote.jsx';
@@ -35,6 +36,7 @@ const VehicleForm = ({ initialVehicle, storedVehicle, focusField, isDraft }) => 
   // Fixed at mount, so that the form does not change while it slides away after saving or deleting.
   const [wasStored] = useState(Boolean(storedVehicle));
   const otherVehicleCount = useRecords('vehicles').filter(({ id }) => id !== vehicleId).length;
+  const [isDeleting, setIsDeleting] = useState(false);
 
   const { control, handleSubmit, trigger, formState } = useForm({
     defaultValues: toFormValues(initialVehicle, { weightUnit, decimalSeparator: formatNumber(0.5)[1] }),
@@ -54,14 +56,17 @@ const VehicleForm = ({ initialVehicle, storedVehicle, focusField, isDraft }) => 
     }, scrollToFirstError)();
 
   const deleteAndLeave = async () => {
-    if (!(await deleteVehicle(storedVehicle))) return;
+    setIsDeleting(true);
+    const isDeleted = await deleteVehicle(storedVehicle);
+    setIsDeleting(isDeleted);
+    if (!isDeleted) return;
     allowLeaving();
     const isAboveDetail = navigation.getState().routes.at(-2)?.name === 'VehicleDetail';
     navigation.pop(isAboveDetail ? 2 : 1);
   };
 
   const isOverLimit = !storedVehicle && getFreeSlotCount(otherVehicleCount, vehicleLimit) === 0;
-  const getFooter = () => {
+  const renderFooter = () => {
     if (!canEditVehicles) return <ReadOnlyNote />;
     if (isOverLimit) return <VehicleLimitBanner />;
     return (
@@ -72,6 +77,7 @@ const VehicleForm = ({ initialVehicle, storedVehicle, focusField, isDraft }) => 
       />
     );
   };
+  const isDeletedElsewhere = wasStored && !storedVehicle && !isDeleting;
   const canDelete = canEditVehicles && wasStored && storedVehicle;
 
   return (
@@ -83,16 +89,24 @@ const VehicleForm = ({ initialVehicle, storedVehicle, focusField, isDraft }) => 
           <IconButton icon="trash-outline" label={t('vehicles.delete.action')} onPress={deleteAndLeave} />
         ) : null
       }
-      footer={getFooter()}
+      footer={renderFooter()}
     >
       <ScrollBody ref={scrollRef}>
+        {isDeletedElsewhere && (
+          <Banner
+            tone="warning"
+            icon="trash-outline"
+            title={t('vehicles.missing.title')}
+            message={t('vehicles.missing.message')}
+          />
+        )}
         <VehicleFields
           control={control}
           vehicleId={vehicleId}
           focusField={focusField}
           onGroupLayout={recordOffset}
         />
-        {wasStored && <CredentialList vehicleId={vehicleId} variant="outlined" />}
+        {wasStored && !isDeletedElsewhere && <CredentialList vehicleId={vehicleId} variant="outlined" />}
         {!wasStored && canEditVehicles && !isOverLimit && (
           <Button
             variant="dashed"

@@ -16,10 +16,8 @@ const SelectionFooter = ({ selection, shownVehicles }) => {
   const toggleAll = () =>
     setSelectedIds(new Set(areAllSelected ? [] : [...selectedIds, ...shownVehicles.map(({ id }) => id)]));
 
-  const addCredential = () => {
-    stop();
-    navigation.navigate('CredentialEdit', { vehicleIds });
-  };
+  // The selection stays, for going back from the form and for adding a second credential.
+  const addCredential = () => navigation.navigate('CredentialEdit', { vehicleIds });
 
   return (
     <>

@@ -23,7 +23,7 @@ import VehiclesMenu from './VehiclesMenu.jsx';
 
 const VehiclesScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { canEditVehicles, vehicleLimit } = useAccess();
+  const { canEdit, canEditVehicles, vehicleLimit } = useAccess();
   const vehicles = useSortedVehicles();
   const [query, setQuery] = useState('');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -45,11 +45,23 @@ const VehiclesScreen = ({ navigation }) => {
     );
   }
 
-  const getFooter = () => {
-    if (!canEditVehicles) return <ReadOnlyNote />;
+  const isFleetFull = getFreeSlotCount(vehicles.length, vehicleLimit) === 0;
+  const addVehicle = () => {
+    // The search would hide the new vehicle.
+    setQuery('');
+    navigation.navigate('VehicleEdit');
+  };
+
+  // Explanations scroll with the list, because in the footer they would fill a small screen.
+  const renderHeader = () => {
+    // An overdue payment has its own banner.
+    if (!canEditVehicles) return canEdit && <ReadOnlyNote />;
+    return isFleetFull && <VehicleLimitBanner />;
+  };
+  const renderFooter = () => {
+    if (!canEditVehicles) return null;
     if (selection.isActive) return <SelectionFooter selection={selection} shownVehicles={shownVehicles} />;
-    if (getFreeSlotCount(vehicles.length, vehicleLimit) === 0) return <VehicleLimitBanner />;
-    return <Button icon="add" title={t('vehicles.add')} onPress={() => navigation.navigate('VehicleEdit')} />;
+    return !isFleetFull && <Button icon="add" title={t('vehicles.add')} onPress={addVehicle} />;
   };
 
   return (
@@ -82,10 +94,11 @@ const VehiclesScreen = ({ navigation }) => {
           onChangeText={setQuery}
         />
       }
-      footer={getFooter()}
+      footer={renderFooter()}
     >
       <VehicleList
         vehicles={shownVehicles}
+        header={renderHeader()}
         selectedIds={selection.isActive ? selection.selectedIds : null}
         onPress={selection.isActive ? selection.toggleId : openVehicle}
         onLongPress={canEditVehicles && !selection.isActive ? selection.start : undefined}

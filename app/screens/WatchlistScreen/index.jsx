@@ -8,13 +8,14 @@ import EmptyState from '../../components/EmptyState.jsx';
 import ResultFootNotes from '../../components/verdict/ResultFootNotes.jsx';
 import FootNote from '../../components/FootNote.jsx';
 import Screen from '../../components/Screen.jsx';
-import ScrollBody, { scrollBodyProps } from '../../components/ScrollBody.jsx';
+import ScrollBody from '../../components/ScrollBody.jsx';
 import SectionLabel from '../../components/SectionLabel.jsx';
 import StatusBanners from '../../components/StatusBanners.jsx';
-import SyncRefreshControl from '../../components/SyncRefreshControl.jsx';
+import { getSyncedListProps } from '../../components/syncedListProps.jsx';
 import { spacing } from '../../constants/theme.js';
 import { useDays } from '../../hooks/useDays.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useIsTomorrowKnown } from '../../hooks/useIsTomorrowKnown.js';
 import { useRelevantZones } from '../../hooks/useRelevantZones.js';
 import WatchlistRow from './WatchlistRow.jsx';
 
@@ -31,6 +32,7 @@ const WatchlistScreen = () => {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const { tomorrow } = useDays();
+  const isTomorrowKnown = useIsTomorrowKnown();
   const relevantZones = useRelevantZones();
   const entries = useMemo(
     () =>
@@ -69,25 +71,25 @@ const WatchlistScreen = () => {
     },
   ].filter(({ data }) => data.length > 0);
 
+  const header = (
+    <Column gap={spacing.sm}>
+      <FootNote
+        icon="calendar-outline"
+        text={t('alerts.watchlist.statusDay', { date: formatDay(tomorrow) })}
+      />
+      {!isTomorrowKnown && <FootNote icon="hourglass-outline" text={t('alerts.moreMayCome')} />}
+    </Column>
+  );
+
   return (
     <Screen title={t('alerts.watchlist.title')} footer={<OpenMapButton />}>
       <SectionList
-        {...scrollBodyProps}
+        {...getSyncedListProps(header)}
         sections={sections}
         keyExtractor={getEntryKey}
         renderItem={renderEntry}
         renderSectionHeader={renderSectionHeader}
         stickySectionHeadersEnabled={false}
-        refreshControl={<SyncRefreshControl />}
-        ListHeaderComponent={
-          <Column>
-            <StatusBanners />
-            <FootNote
-              icon="calendar-outline"
-              text={t('alerts.watchlist.statusDay', { date: formatDay(tomorrow) })}
-            />
-          </Column>
-        }
         ListFooterComponent={<ResultFootNotes />}
       />
     </Screen>

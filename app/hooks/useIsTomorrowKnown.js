@@ -1,6 +1,6 @@
-import { getNoticesKnownThrough } from '../../domain/verdictLookup.js';
-import { useDataStore } from '../../hooks/useDataStore.js';
-import { useDays } from '../../hooks/useDays.js';
+import { getNoticesKnownThrough } from '../domain/verdictLookup.js';
+import { useDataStore } from './useDataStore.js';
+import { useDays } from './useDays.js';
 
 /** Tests whether the last sync was late enough to hold tomorrow's notices. */
 export const useIsTomorrowKnown = () => {
