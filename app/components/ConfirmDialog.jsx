@@ -20,7 +20,7 @@ const ConfirmDialog = ({
   return (
     <Overlay label={title} onClose={() => onAnswer(false)} style={styles.overlay}>
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={64} isRound />
           <AppText variant="title" role="heading" align="center">
             {title}

@@ -9,6 +9,7 @@ import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import ModalSheet from './ModalSheet.jsx';
 import { optionStyles } from './OptionRow.jsx';
+import { scrollBodyProps } from './ScrollBody.jsx';
 import SearchField from './SearchField.jsx';
 import Touchable from './Touchable.jsx';
 import VehicleSummary from './VehicleSummary.jsx';
@@ -49,6 +50,7 @@ const VehicleChoiceList = ({ vehicles, selectedId, onSelect }) => {
         />
       )}
       <FlatList
+        {...scrollBodyProps}
         data={filterVehiclesByPlate(sortedVehicles, query)}
         keyExtractor={(vehicle) => vehicle.id}
         renderItem={renderVehicle}
@@ -57,7 +59,6 @@ const VehicleChoiceList = ({ vehicles, selectedId, onSelect }) => {
             {t('common.vehiclePicker.noMatch')}
           </AppText>
         }
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
     </>
@@ -85,7 +86,7 @@ const VehicleChoiceSheet = ({ vehicles, selectedId, onChange, onClose }) => {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  list: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
+  list: { gap: spacing.sm, paddingTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: spacing.sm },
 });
 

@@ -8,6 +8,7 @@ import DaySwitch from '../../components/DaySwitch.jsx';
 import Divider from '../../components/Divider.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import Screen from '../../components/Screen.jsx';
+import { scrollBodyProps } from '../../components/ScrollBody.jsx';
 import SearchField from '../../components/SearchField.jsx';
 import SectionLabel from '../../components/SectionLabel.jsx';
 import ZoneRow from '../../components/ZoneRow.jsx';
@@ -43,6 +44,7 @@ const ZoneListScreen = ({ navigation, route }) => {
       headerContent={<SearchField placeholder={t('map.list.search')} value={query} onChangeText={setQuery} />}
     >
       <SectionList
+        {...scrollBodyProps}
         sections={sections}
         keyExtractor={({ zone }) => zone.id}
         renderItem={({ item }) => <ZoneRow {...item} onPress={() => openZone(item.zone.id, date)} />}
@@ -63,7 +65,6 @@ const ZoneListScreen = ({ navigation, route }) => {
           </>
         }
         stickySectionHeadersEnabled
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
     </Screen>
@@ -71,7 +72,7 @@ const ZoneListScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { gap: 0, paddingTop: spacing.md },
   sectionHeader: { paddingTop: spacing.lg, paddingBottom: spacing.xs, backgroundColor: palette.surface },
 });
 
