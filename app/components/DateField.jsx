@@ -11,6 +11,12 @@ import Icon from './Icon.jsx';
 import IconButton from './IconButton.jsx';
 import Touchable from './Touchable.jsx';
 
+// iOS shows the nearest limit for a date outside the limits, but reports no change.
+const clampDate = (date, minDate, maxDate) => {
+  if (minDate && date < minDate) return minDate;
+  return maxDate && date > maxDate ? maxDate : date;
+};
+
 /** A `YYYY-MM-DD` value, or null. `isClearable` adds a button that sets it back to null. */
 const DateField = ({
   label,
@@ -66,7 +72,7 @@ const DateField = ({
         <DatePicker
           mode="date"
           title={label}
-          value={value ?? minDate ?? today}
+          value={clampDate(value ?? minDate ?? today, minDate, maxDate)}
           minDate={minDate}
           maxDate={maxDate}
           onChange={onChange}

@@ -1,24 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 import { palette, radii, spacing, tones } from '../constants/theme.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import Row from './Row.jsx';
+
+const FieldError = ({ message }) => {
+  useAnnouncement(message);
+  return (
+    <Row gap={6} align="flex-start" role="alert">
+      <Icon name="alert-circle" size={17} color={tones.danger.text} />
+      <AppText variant="small" color={tones.danger.text} style={styles.error}>
+        {message}
+      </AppText>
+    </Row>
+  );
+};
 
 /** The label above a form control, and its error or hint below. */
 const FieldFrame = ({ label, error, hint, style, children }) => (
   <View style={[styles.frame, style]}>
     {Boolean(label) && <AppText variant="label">{label}</AppText>}
     {children}
-    {error ? (
-      <Row gap={6} align="flex-start" role="alert" aria-live="polite">
-        <Icon name="alert-circle" size={17} color={tones.danger.text} />
-        <AppText variant="small" color={tones.danger.text} style={styles.error}>
-          {error}
-        </AppText>
-      </Row>
-    ) : (
-      Boolean(hint) && <AppText variant="caption">{hint}</AppText>
-    )}
+    {error ? <FieldError message={error} /> : Boolean(hint) && <AppText variant="caption">{hint}</AppText>}
   </View>
 );
 

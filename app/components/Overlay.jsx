@@ -3,7 +3,9 @@ import { useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { palette } from '../constants/theme.js';
 import { useRegisterOverlay } from '../context/OverlayContext.jsx';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useBackButton } from '../hooks/useBackButton.js';
+import { useRouteChange } from '../hooks/useRouteChange.js';
 
 /**
  * Dims the app and shows its children above it. It is not a native modal, because iOS cannot present
@@ -11,7 +13,10 @@ import { useBackButton } from '../hooks/useBackButton.js';
  */
 const Overlay = ({ label, onClose, style, children }) => {
   useRegisterOverlay();
+  useAnnouncement(label);
   useBackButton(onClose);
+  // A link, a notification or the end of the session can change the screen under it.
+  useRouteChange(onClose);
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
@@ -21,7 +26,7 @@ const Overlay = ({ label, onClose, style, children }) => {
         behavior="padding"
         role="dialog"
         aria-label={label}
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         style={[styles.overlay, style]}
       >

@@ -1,6 +1,6 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_TARGET, palette, spacing } from '../constants/theme.js';
 import { useIsCompactScreen } from '../hooks/useIsCompactScreen.js';
@@ -16,12 +16,16 @@ const ScreenHeader = ({ title, hasMenu, actions, accessory, children }) => {
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactScreen();
   const hasLargeTitle = hasMenu && !isCompact;
-  const isTitleCentered = !hasMenu;
+  const openMenu = () => {
+    // The drawer closes the keyboard only when it is dragged open.
+    Keyboard.dismiss();
+    navigation.dispatch(DrawerActions.openDrawer());
+  };
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <Row gap={0} isSpread style={styles.bar}>
         {hasLargeTitle && (
-          <View style={styles.logoLayer}>
+          <View aria-hidden style={styles.logoLayer}>
             <Logo />
           </View>
         )}
@@ -31,7 +35,7 @@ const ScreenHeader = ({ title, hasMenu, actions, accessory, children }) => {
             size={28}
             color={palette.text}
             label={t('common.openMenu')}
-            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+            onPress={openMenu}
           />
         ) : (
           <IconButton
@@ -45,7 +49,7 @@ const ScreenHeader = ({ title, hasMenu, actions, accessory, children }) => {
           <AppText
             variant={hasMenu ? 'title' : 'heading'}
             role="heading"
-            align={isTitleCentered ? 'center' : 'left'}
+            align={hasMenu ? 'left' : 'center'}
             numberOfLines={2}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.barTitle}

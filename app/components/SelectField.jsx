@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
-import { palette } from '../constants/theme.js';
+import { palette, spacing } from '../constants/theme.js';
 import AppText from './AppText.jsx';
 import FieldFrame, { fieldBoxStyles } from './FieldFrame.jsx';
 import Icon from './Icon.jsx';
@@ -25,6 +25,9 @@ const SelectField = ({
   const { t } = useTranslation();
   const placeholderText = placeholder ?? t('common.choose');
   const selectedOption = options.find((option) => option.value === value);
+  // Android's picker takes no accessibility value, and its label replaces the selected text.
+  const pickerLabel =
+    Platform.OS === 'android' && selectedOption ? `${label}, ${selectedOption.title}` : label;
   const selectItem = (itemValue) => {
     const nextValue = options.find((option) => String(option.value) === itemValue)?.value ?? null;
     if (nextValue !== value) onChange(nextValue);
@@ -48,8 +51,9 @@ const SelectField = ({
           value={selectedOption ? String(selectedOption.value) : ''}
           onValueChange={selectItem}
           disabled={isDisabled}
+          touchableDoneProps={{ accessibilityRole: 'button', hitSlop: spacing.md }}
           doneText={t('common.done')}
-          pickerProps={{ accessibilityLabel: label }}
+          pickerProps={{ accessibilityLabel: pickerLabel, prompt: label }}
           touchableWrapperProps={{
             accessibilityRole: 'combobox',
             'aria-label': label,
@@ -64,12 +68,16 @@ const SelectField = ({
 };
 
 // The picker's own input is invisible and covers the box, so that the box looks the same on every platform.
-const invisibleInput = { height: '100%', opacity: 0 };
+// TalkBack skips a view whose opacity is 0.
+const invisibleInput = { height: '100%', opacity: 0.01 };
 const pickerStyles = StyleSheet.create({
   viewContainer: { position: 'absolute', inset: 0 },
   inputIOS: invisibleInput,
   inputAndroid: invisibleInput,
   inputWeb: invisibleInput,
+  // The library's arrows to the previous and next field have no function here.
+  chevronContainer: { display: 'none' },
+  modalViewMiddle: { justifyContent: 'flex-end' },
   done: { color: palette.accent },
 });
 

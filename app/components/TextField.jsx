@@ -38,6 +38,7 @@ const TextField = ({
         {icon && <Icon name={icon} size={20} color={isFocused ? palette.accent : palette.textMuted} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={palette.textMuted}
           maxFontSizeMultiplier={2}
           onFocus={(event) => {

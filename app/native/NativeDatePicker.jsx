@@ -35,7 +35,9 @@ const AndroidDatePicker = ({ mode, value, onChange, onClose, ...limits }) => {
   );
   useEffect(() => {
     openDialog();
-  }, []);
+    // `dismiss` rejects when the activity is gone, and the dialog with it.
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(() => {});
+  }, [mode]);
   return null;
 };
 

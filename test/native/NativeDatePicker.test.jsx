@@ -1,4 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { OverlayProvider } from '../../app/context/OverlayContext.jsx';
@@ -6,6 +7,7 @@ import '../../app/locales/i18n.js';
 import NativeDatePicker from '../../app/native/NativeDatePicker.jsx';
 
 const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+const dismissDialog = jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
 
 // What the platform's picker does when the user picks a value or cancels.
 const pickerDriver = Platform.select({
@@ -24,10 +26,16 @@ const pickerDriver = Platform.select({
   },
 });
 
+const Providers = ({ children }) => (
+  <NavigationContainer>
+    <OverlayProvider>{children}</OverlayProvider>
+  </NavigationContainer>
+);
+
 const renderPicker = (props) => {
   const callbacks = { onChange: jest.fn(), onClose: jest.fn() };
   render(<NativeDatePicker mode="date" title="Valid from" value="2027-01-12" {...callbacks} {...props} />, {
-    wrapper: OverlayProvider,
+    wrapper: Providers,
   });
   return callbacks;
 };
@@ -53,6 +61,17 @@ test('a time is returned as hours and minutes', () => {
 
   expect(onChange).toHaveBeenCalledWith('06:05');
 });
+
+if (Platform.OS === 'android') {
+  test('the dialog closes when its screen unmounts', () => {
+    renderPicker();
+    dismissDialog.mockClear();
+
+    screen.unmount();
+
+    expect(dismissDialog).toHaveBeenCalledWith('date');
+  });
+}
 
 test('cancelling closes the picker without a value', () => {
   const { onChange, onClose } = renderPicker();

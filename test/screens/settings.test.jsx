@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import Button from '../../app/components/Button.jsx';
 import { pressDialogButton } from '../support/accountSteps.js';
@@ -23,9 +23,9 @@ describe('Settings', () => {
   });
 
   test('switching email alerts off leaves the notification on', async () => {
-    const { api } = await renderSection('Settings');
+    const { api, user } = await renderSection('Settings');
 
-    await act(async () => fireEvent(screen.getByLabelText('Email alerts'), 'valueChange', false));
+    await user.press(screen.getByRole('switch', { name: /^Email alerts/, checked: true }));
 
     await expectStoredSettings(api, { email_alerts_enabled: false, notifications_enabled: true });
   });

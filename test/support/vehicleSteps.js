@@ -14,7 +14,7 @@ export async function renderSection(section, options) {
 export async function selectOption(user, label, title) {
   const isIos = Platform.OS === 'ios';
   if (isIos) await user.press(screen.getByLabelText(label));
-  const picker = screen.getAllByLabelText(label).find(({ props }) => props.items);
+  const picker = screen.getAllByLabelText(label, { exact: false }).find(({ props }) => props.items);
   const index = picker.props.items.findIndex((item) => item.label.startsWith(title));
   if (isIos) {
     fireEvent(picker, 'change', {
