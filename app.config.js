@@ -44,7 +44,8 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: '#FFFFFF' },
     ],
-    ['expo-localization', { supportedLocales: LANGUAGES }],
+    // Without `supportsRTL: false`, Android mirrors the English app on a phone that is set to Arabic.
+    ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
     [
       'expo-location',
       {
@@ -63,6 +64,7 @@ module.exports = {
     ['./plugins/withGoogleMapsKeyCheck.js', { apiKey: googleMapsApiKey }],
     './plugins/withBundledTiles.js',
     './plugins/withAsyncStorageSize.js',
+    './plugins/withAndroidAccentColor.js',
     // Uploads source maps in release builds, which needs a Sentry account.
     ...(process.env.SENTRY_ORG ? ['@sentry/react-native/expo'] : []),
   ],

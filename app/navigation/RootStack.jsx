@@ -39,6 +39,10 @@ const gatedScreensBySection = {
   Fleet: { FleetZone: FleetZoneScreen },
 };
 
+// From iOS 26 a swipe anywhere goes back, which would compete with panning a map.
+const mapScreenOptions = { fullScreenGestureEnabled: false };
+const optionsByScreen = { ZoneDetail: mapScreenOptions, PinPicker: mapScreenOptions };
+
 /** A mailed link can be opened in any state of the session. */
 const linkScreens = (
   <>
@@ -74,7 +78,7 @@ const contractScreens = (
         screenLayout={({ children }) => <ScreenGate section={section}>{children}</ScreenGate>}
       >
         {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+          <Stack.Screen key={name} name={name} component={component} options={optionsByScreen[name]} />
         ))}
       </Stack.Group>
     ))}

@@ -1,3 +1,4 @@
+import { getInitialURL } from 'expo-linking';
 import { useMemo } from 'react';
 import { useAccess } from '../hooks/useAccess.js';
 import { useSession } from '../hooks/useSession.js';
@@ -18,8 +19,9 @@ export const useLinking = () => {
   const { level } = useAccess();
   const signedInRouteName = level === 'locked' ? 'Contract' : 'Main';
   const initialRouteName = status === 'signed_in' ? signedInRouteName : 'SignIn';
+  // React Navigation's own `getInitialURL` drops the link after 150 ms, which a cold start can exceed.
   return useMemo(
-    () => ({ prefixes: ['zoneahead://'], config: { initialRouteName, screens } }),
+    () => ({ prefixes: ['zoneahead://'], getInitialURL, config: { initialRouteName, screens } }),
     [initialRouteName],
   );
 };

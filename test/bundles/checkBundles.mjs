@@ -27,7 +27,12 @@ execFileSync(
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
   ],
   {
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      EXPO_PUBLIC_API_URL: 'https://api.example.com',
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   },
 );

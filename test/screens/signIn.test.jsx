@@ -143,6 +143,15 @@ describe('with a mailed link', () => {
     expect(screen.getByRole('button', { name: 'Email me a link' })).toBeOnTheScreen();
   });
 
+  test('a link that the system reports late in a slow launch still signs in', async () => {
+    const url = `zoneahead://magic?code=${CODE}`;
+    launchWithLink(new Promise((resolve) => setTimeout(resolve, 1000, url)));
+
+    await renderSignIn();
+
+    expect(await findMapMenu()).toBeOnTheScreen();
+  });
+
   test('a link opened while signed in is not used unless the user agrees', async () => {
     const { api, user } = await renderApp();
     const [, openUrl] = Linking.addEventListener.mock.lastCall;
