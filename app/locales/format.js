@@ -14,11 +14,12 @@ const createCalendarFormatter = (locale, options) => {
   return (date) => formatter.format(new Date(date));
 };
 
+// All nine locales write HH:mm, and on Hermes `toLocaleTimeString` builds a formatter for each call.
+const formatTime = (time) => new Date(time).toTimeString().slice(0, 5);
+
 const createDateFormatters = ({ locale, t, today }) => {
   const formatDay = createCalendarFormatter(locale, { weekday: 'short', day: 'numeric', month: 'short' });
   const formatShortDay = createCalendarFormatter(locale, { day: 'numeric', month: 'short' });
-  const formatTime = (time) =>
-    new Date(time).toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit', hour12: false });
   return {
     formatDay,
     formatShortDay,
@@ -58,6 +59,8 @@ export const createFormatters = ({ language, t, today, weightUnit = 't', distanc
 
   return {
     ...createDateFormatters({ locale, t, today }),
+    /** For `sort`. On Hermes, `localeCompare` builds a collator for each call. */
+    compareTexts: new Intl.Collator(locale).compare,
     formatNumber,
     formatWeight,
     formatEuroStandard,

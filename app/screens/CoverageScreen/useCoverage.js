@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { groupBy } from '../../domain/groupBy.js';
 import { isZoneInForce } from '../../domain/zoneStatus.js';
 import { useDays } from '../../hooks/useDays.js';
@@ -8,19 +7,17 @@ import { useRecords } from '../../hooks/useRecords.js';
 
 /** Counts the cached zones that are in force today: in all, with an approximate outline, and by country. */
 export const useCoverage = () => {
-  const { language } = useTranslation().i18n;
-  const { formatCountry } = useFormat();
+  const { formatCountry, compareTexts } = useFormat();
   const { today } = useDays();
   const cachedZones = useRecords('zones');
   return useMemo(() => {
     const zones = cachedZones.filter((zone) => isZoneInForce(zone, today));
-    const collator = new Intl.Collator(language);
     return {
       zoneCount: zones.length,
       approximateCount: zones.filter((zone) => zone.is_outline_approximate).length,
       countries: [...groupBy(zones, (zone) => zone.country)]
         .map(([code, countryZones]) => ({ code, name: formatCountry(code), zoneCount: countryZones.length }))
-        .sort((first, second) => collator.compare(first.name, second.name)),
+        .sort((first, second) => compareTexts(first.name, second.name)),
     };
-  }, [cachedZones, today, language, formatCountry]);
+  }, [cachedZones, today, formatCountry, compareTexts]);
 };
