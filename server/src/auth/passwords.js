@@ -1,3 +1,4 @@
+// Held at 0.44: the prebuilt binary of 0.45 crashes Node 20, and building it needs a compiler.
 import argon2 from 'argon2';
 import { HttpError } from '../http/HttpError.js';
 
