@@ -1,7 +1,8 @@
+import { addChecksum, parseWithChecksum } from './checksum.js';
 import { MAX_ROW_LENGTH, packItems, readRows } from './storageRows.js';
 
 /**
- * A segment is one immutable JSON text, stored in one row or, above `MAX_ROW_LENGTH`, in several.
+ * A segment is one immutable JSON text with its checksum, in one row or, above `MAX_ROW_LENGTH`, in several.
  *
  * @typedef {{ keys: string[], length: number }} SegmentLocation
  * @typedef {{ location: SegmentLocation, records: object[] }} Segment
@@ -33,7 +34,7 @@ export const createSegmentWriter = (keyPrefix) => {
     return key;
   };
   /** @returns {SegmentLocation} */
-  const addSegment = (text) => ({ keys: splitText(text).map(addRow), length: text.length });
+  const addSegment = (json) => ({ keys: splitText(addChecksum(json)).map(addRow), length: json.length });
 
   return { rows, addSegment };
 };
@@ -42,19 +43,17 @@ export const createSegmentWriter = (keyPrefix) => {
  * Reads and parses segments.
  *
  * @param {SegmentLocation[]} locations
- * @throws If a row is missing, has another length than was written, or is not JSON.
+ * @throws If a row is missing or damaged.
  */
 export const readSegments = async (storage, locations) => {
   const valuesByKey = await readRows(
     storage,
     locations.flatMap(({ keys }) => keys),
   );
-  return locations.map(({ keys, length }) => {
-    const text = keys.map((key) => valuesByKey.get(key)).join('');
-    if (text.length !== length) {
-      throw new Error(`Cache segment ${keys[0]} has length ${text.length}, expected ${length}`);
-    }
-    return JSON.parse(text);
+  return locations.map(({ keys }) => {
+    const value = parseWithChecksum(keys.map((key) => valuesByKey.get(key)).join(''));
+    if (value === null) throw new Error(`Cache segment ${keys[0]} does not match its checksum`);
+    return value;
   });
 };
 

@@ -1,4 +1,5 @@
 import { createSegmentWriter, readSegments, updateSegments } from './cacheSegments.js';
+import { addChecksum, parseWithChecksum } from './checksum.js';
 import { COLLECTIONS, EMPTY_COLLECTIONS, mapCollections } from './collections.js';
 import { listKeys, removeRows, removeRowsByPrefix, writeRows } from './storageRows.js';
 
@@ -54,7 +55,8 @@ export const createCacheStorage = ({ storage, ownerKey }) => {
   const readCache = async () => {
     const headText = await storage.getItem(HEAD_KEY);
     if (headText === null) return null;
-    const head = JSON.parse(headText);
+    const head = parseWithChecksum(headText);
+    if (head === null) throw new Error(`Cache row ${HEAD_KEY} does not match its checksum`);
     if (head.version !== FORMAT_VERSION || head.ownerKey !== ownerKey) {
       await removeCache(storage);
       return null;
@@ -78,7 +80,7 @@ export const createCacheStorage = ({ storage, ownerKey }) => {
   const writeHead = (manifestLocation, syncState) =>
     storage.setItem(
       HEAD_KEY,
-      JSON.stringify({ version: FORMAT_VERSION, ownerKey, manifestLocation, syncState }),
+      addChecksum(JSON.stringify({ version: FORMAT_VERSION, ownerKey, manifestLocation, syncState })),
     );
 
   /** @param {Cache} cache */

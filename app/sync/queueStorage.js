@@ -1,9 +1,8 @@
-import { WRITABLE_COLLECTIONS } from '../api/recordService.js';
+import { addChecksum, parseWithChecksum } from './checksum.js';
 import {
   listKeys,
   MAX_ROW_LENGTH,
   packItems,
-  parseRow,
   readRows,
   removeRows,
   removeRowsByPrefix,
@@ -29,15 +28,9 @@ const TARGET_ROW_LENGTH = 32_000;
 /** Removes a user's queues, for all organisations. */
 export const removeQueues = (storage, userId) => removeRowsByPrefix(storage, `${QUEUE_PREFIX}${userId}/`);
 
-const isEdit = (value) =>
-  Number.isInteger(value?.id) &&
-  WRITABLE_COLLECTIONS.includes(value.collection) &&
-  ['put', 'delete'].includes(value.action) &&
-  value.record?.id !== undefined;
-
 const parseEdits = (key, text) => {
-  const edits = parseRow(text);
-  if (Array.isArray(edits) && edits.every(isEdit)) return edits;
+  const edits = parseWithChecksum(text);
+  if (edits) return edits;
   const [collection, id] = key.split('/').slice(-2);
   const error = { code: UNREADABLE_EDIT, field: null };
   return [{ id: Number(id), collection, action: 'put', record: { id: null }, error }];
@@ -95,7 +88,7 @@ export const createQueueStorage = ({ storage, ownerKey }) => {
 
     await writeRows(
       storage,
-      changedRows.map(({ key, text }) => [key, text]),
+      changedRows.map(({ key, text }) => [key, addChecksum(text)]),
     );
     changedRows.forEach(({ key, edits }) => editsByKey.set(key, edits));
     return listEdits();

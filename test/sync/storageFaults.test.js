@@ -8,6 +8,7 @@ const secondVehicle = buildVehicle({ id: 'vehicle-2', plate: 'TR-2' });
 const throwStorageError = () => {
   throw new Error('Storage is unavailable');
 };
+const changeLastDigit = (text) => text.replace(/\d(?=\D*$)/, (digit) => Number(digit) ^ 1);
 const listIds = (list) => list.map(({ id }) => id).sort();
 
 /** Syncs, edits and syncs again. Resolves with the ids of the vehicles whose save succeeded. */
@@ -78,6 +79,7 @@ describe('damaging each cache row in turn', () => {
   it.each([
     ['truncated', (rows, key) => rows.set(key, rows.get(key).slice(0, -5))],
     ['replaced by an empty list', (rows, key) => rows.set(key, '[]')],
+    ['changed in one digit', (rows, key) => rows.set(key, changeLastDigit(rows.get(key)))],
     ['missing', (rows, key) => rows.delete(key)],
   ])('a row that is %s gives no verdict until a full sync, and loses no edit', async (_name, damageRow) => {
     const cacheKeys = (await createSyncedDevice({ records })).device.listStoredKeys('cache/');
@@ -116,6 +118,20 @@ describe('a damaged queue row', () => {
       { collection: 'vehicles', error: { code: 'edit_unreadable' } },
     ]);
     expect(listIds(api.getRecords('vehicles'))).toEqual(['vehicle-2']);
+  });
+
+  it('is not sent when it still parses', async () => {
+    const { api, device } = await createSyncedDevice();
+    await device.save('vehicles', buildVehicle({ euro_standard: 4 }));
+    const { rows } = device.storage;
+    const [key] = device.listStoredKeys('queue/');
+    rows.set(key, rows.get(key).replace('"euro_standard":4', '"euro_standard":6'));
+
+    await device.restart();
+    await device.sync();
+
+    expect(api.getRecords('vehicles')).toEqual([]);
+    expect(device.getData().refusedEdits).toMatchObject([{ error: { code: 'edit_unreadable' } }]);
   });
 
   it('can be discarded', async () => {
