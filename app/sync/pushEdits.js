@@ -1,5 +1,6 @@
 import { ApiError } from '../api/ApiError.js';
 import { createChanges } from './collections.js';
+import { getConcurrentEdits } from './editGroups.js';
 import { DEPENDENCY_NOT_SAVED, detachVehicle, getRequiredVehicleId, isPending } from './editRules.js';
 
 const RETRYABLE_STATUSES = [401, 408, 429];
@@ -20,8 +21,7 @@ const sortForSending = (edits) => [
 ];
 
 /**
- * Sends up to `maxCount` of the edits that `canSend` accepts, one at a time, until a failure that is
- * not a refusal.
+ * Sends up to `maxCount` of the edits that `canSend` accepts, until a failure that is not a refusal.
  *
  * @param {{ recordService: ReturnType<typeof import('../api/recordService.js').createRecordService>,
  *   edits: import('./queueStorage.js').Edit[], cachedVehicles: Map<string, object>,
@@ -38,29 +38,37 @@ export const pushEdits = async ({ recordService, edits, cachedVehicles, canSend,
   );
   const isVehicleUnsaved = (id) =>
     id !== null && refusedVehicleIds.has(id) && !cachedVehicles.has(id) && !changes.vehicles.has(id);
+  const getStoredVehicle = (id) => (changes.vehicles.has(id) ? changes.vehicles : cachedVehicles).get(id);
+  let failure = null;
 
-  const sendEdit = ({ collection, action, record }) =>
-    action === 'put'
-      ? recordService.putRecord(collection, record, signal)
-      : recordService.deleteRecord(collection, record, signal);
-
-  for (const edit of sortForSending(edits.filter(canSend)).slice(0, maxCount)) {
-    const { collection, record } = edit;
+  const pushEdit = async (edit) => {
+    const { collection, action, record } = edit;
     const isBlocked = isVehicleUnsaved(getRequiredVehicleId(edit));
     // The chosen vehicle is only a preference, so the other settings do not wait for it.
     if (isBlocked && collection !== 'settings') {
       errorsByEdit.set(edit, { code: DEPENDENCY_NOT_SAVED, field: null });
-      continue;
+      return;
     }
     try {
-      const sentEdit = isBlocked ? { ...edit, record: detachVehicle(collection, record) } : edit;
-      changes[collection].set(record.id, await sendEdit(sentEdit));
+      const writeRecord = action === 'put' ? recordService.putRecord : recordService.deleteRecord;
+      const sentRecord = isBlocked ? detachVehicle(collection, record) : record;
+      changes[collection].set(record.id, await writeRecord(collection, sentRecord, signal));
       errorsByEdit.set(edit, null);
     } catch (error) {
-      if (!isRefusal(error)) return { changes, errorsByEdit, failure: error };
+      if (!isRefusal(error)) {
+        failure ??= error;
+        return;
+      }
       errorsByEdit.set(edit, { code: error.code, field: error.field });
       if (collection === 'vehicles') refusedVehicleIds.add(record.id);
     }
+  };
+
+  const batch = sortForSending(edits.filter(canSend)).slice(0, maxCount);
+  for (let index = 0; index < batch.length && !failure;) {
+    const concurrentEdits = getConcurrentEdits(batch, index, getStoredVehicle);
+    await Promise.all(concurrentEdits.map(pushEdit));
+    index += concurrentEdits.length;
   }
-  return { changes, errorsByEdit, failure: null };
+  return { changes, errorsByEdit, failure };
 };

@@ -31,7 +31,7 @@ export const syncReplica = async ({ replica, syncService, recordService, isReadO
   const { signal } = replica;
   const canSend = (edit) =>
     isPending(edit) && (!isReadOnly || PERSONAL_COLLECTIONS.includes(edit.collection));
-  const hasEditsToPush = () => replica.getState().edits.some(canSend);
+  const countEditsToPush = () => replica.getState().edits.filter(canSend).length;
 
   const pull = async () => {
     const { cache } = replica.getState();
@@ -53,14 +53,15 @@ export const syncReplica = async ({ replica, syncService, recordService, isReadO
     if (result.failure) throw result.failure;
   };
 
-  // Each batch ends with a pull, but the first one needs a complete cache.
-  if (!replica.getState().cache || !hasEditsToPush()) await pull();
-  await replica.loadQueue();
+  const pushQueue = async () => {
+    const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(countEditsToPush() / MAX_BATCH_COUNT));
+    while (countEditsToPush() > 0) await pushBatch(batchSize);
+  };
 
-  const editCount = replica.getState().edits.length;
-  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(editCount / MAX_BATCH_COUNT));
-  while (hasEditsToPush()) {
-    // An edit that cannot be sent must not hold back new notices.
-    await pushBatch(batchSize).finally(pull);
-  }
+  // A push needs a complete cache, and a long one must not delay new notices.
+  const editCount = countEditsToPush();
+  if (!replica.getState().cache || editCount === 0 || editCount > MIN_BATCH_SIZE) await pull();
+  await replica.loadQueue();
+  // An edit that cannot be sent must not hold back new notices either.
+  while (countEditsToPush() > 0) await pushQueue().finally(pull);
 };
