@@ -11,11 +11,9 @@ import { REQUIRED_VEHICLE_FIELDS, VEHICLE_FIELDS } from './vehicleFields.js';
 
 const totalLabels = createTermIndex(({ totals }) => ({ total: totals }));
 
-/** False for a totals row, a note in an unused column, and the header repeated on each page of a report. */
-const isDataRow = (row, { titles, columns }) => {
+/** False for a totals row and for a note in an unused column. */
+const isDataRow = (row, columns) => {
   if (columns.plate === null) return true;
-  const plateText = getCell(row, columns.plate);
-  if (plateText && plateText === titles[columns.plate]) return false;
   if (getCell(row, columns.class) || getCell(row, columns.fuel)) return true;
   const isTotalsRow = totalLabels.findValue(toTermKey(row.cells.find((cell) => cell.trim() !== '')));
   return !isTotalsRow && VEHICLE_FIELDS.some((field) => getCell(row, columns[field]));
@@ -95,7 +93,7 @@ export const parseVehicleTable = (
       dateOrder ?? detectDateOrder(table.rows.map((row) => getCell(row, columns.first_registered_on))),
   });
 
-  const rows = table.rows.filter((row) => isDataRow(row, { titles: table.titles, columns })).map(parseRow);
+  const rows = table.rows.filter((row) => isDataRow(row, columns)).map(parseRow);
   rejectDuplicates(rows);
   return {
     columns,

@@ -8,6 +8,8 @@ import { parseClass, parseEngineFuel, parseEuroStandard, parseFuel } from './par
 import { getCell } from './readTable.js';
 
 const MAX_CELL_LENGTH = 100;
+/** A heavier "Car" may be a coach, as in French, whatever the language of the titles. */
+const MAX_CAR_WEIGHT_T = 7.5;
 // What people and database exports put in a cell that has no value.
 const NO_VALUE_PATTERN = /^([-–—?/]*|#?n\/a|null|none|k\. ?a\.)$/i;
 
@@ -80,6 +82,12 @@ export const createRowParser = (options) => {
       if (error) errors.push({ code: error, row: row.number, field, value: text.slice(0, MAX_CELL_LENGTH) });
       else if (field === 'fuel' && value) Object.assign(values, value);
       else values[field] = value ?? values[field] ?? null;
+    }
+    // An electric drive beside a combustion engine is not zero-emission.
+    if (values.fuel === 'electric' && values.engine_fuel) values.fuel = 'hybrid';
+    const classText = values.class === 'car' ? getCell(row, columns.class) : '';
+    if (/^car$/i.test(classText) && values.gross_weight_t > MAX_CAR_WEIGHT_T) {
+      errors.push({ code: 'value_unknown', row: row.number, field: 'class', value: classText });
     }
     // Fleets write "ZE" or "electric" where a zero-emission vehicle has no Euro standard.
     const isIrrelevant = ({ field }) => field === 'euro_standard' && isZeroEmission(values);

@@ -73,6 +73,8 @@ export const parseEuroStandard = (text) => {
   const words = splitIntoWords(standardText).join(' ');
   if (/^(euro )?eev( euro (5|v))?$/.test(words)) return { value: 5 };
   if (words === 'pre euro') return { value: 0 };
+  // An electric vehicle, not "E" and a Roman five.
+  if (words === 'ev') return toResult(undefined);
 
   const numeral = EURO_STANDARD_PATTERN.exec(words)?.[1];
   if (!numeral) return toResult(undefined);

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { MIN_HEADER_SCORE, scoreHeaderRow } from './columns.js';
+import { alignSections, mergeSubtitles } from './headerRows.js';
 
 export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 5000;
@@ -93,10 +94,10 @@ export const readTable = (text) => {
   const layout = findLayout(unixText);
   const { headerCells, rows, error } = readRows(unixText, layout);
   if (error) return { error };
-  if (rows.length === 0) return { error: { code: 'no_rows' } };
 
-  const columnCount = headerCells?.length ?? Math.max(...rows.map(({ cells }) => cells.length));
+  const columnCount = headerCells?.length ?? Math.max(0, ...rows.map(({ cells }) => cells.length));
   if (columnCount > MAX_COLUMN_COUNT) return { error: { code: 'too_many_columns' } };
   const titles = headerCells?.map(cleanCell) ?? Array(columnCount).fill('');
-  return { delimiter: layout.delimiter, titles, rows };
+  const table = mergeSubtitles(alignSections({ titles, rows }));
+  return table.rows.length > 0 ? { delimiter: layout.delimiter, ...table } : { error: { code: 'no_rows' } };
 };

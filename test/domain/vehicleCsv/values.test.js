@@ -143,3 +143,17 @@ describe('first registration', () => {
 
   test('a two-digit year is in the past', () => expect(parseDates(['14.05.98'])).toEqual(['1998-05-14']));
 });
+
+test('an electric vehicle with an engine fuel is a hybrid', () => {
+  const { vehicles } = parseVehicleCsv('Plate,Class,Euro,Fuel,Engine fuel,GVW\nA1,Bus,5,Electric,Diesel,18');
+  expect(vehicles).toMatchObject([{ fuel: 'hybrid', engine_fuel: 'diesel', euro_standard: 5 }]);
+});
+
+test('EV is not Euro V', () => {
+  expect(parseEuroStandard('EV')).toEqual(UNKNOWN);
+});
+
+test('a Car of 19 t is reported, because it can be a French coach', () => {
+  const { errors } = parseVehicleCsv('A;J;V.9;P.3;F.2\nAB-123-CD;Car;6;GO;19000');
+  expect(errors).toEqual([{ code: 'value_unknown', row: 2, field: 'class', value: 'Car' }]);
+});

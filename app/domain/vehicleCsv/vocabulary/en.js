@@ -30,7 +30,7 @@ export default {
     bus: 'Bus, City bus, Minibus, M2, M3',
     coach: 'Coach, Tour coach, Tourist coach, Motor coach',
     van: 'Van, Panel van, Box van, Light van, Delivery van, LCV, Light commercial vehicle, N1, N1G',
-    car: 'Car, Passenger car, Company car, M1, M1G',
+    car: 'Passenger car, Car, Company car, M1, M1G',
     trailer: 'Trailer, Semi-trailer, Drawbar trailer, Dolly, O1, O2, O3, O4',
   },
   fuels: {
