@@ -14,7 +14,8 @@ const LINK_PATTERNS = [
   /[?&]mlat=(-?\d+\.\d+)&mlon=(-?\d+\.\d+)/,
   /[?&](?:q|query|ll|destination|daddr|coordinate)=(-?\d+\.\d+)(?:,|%2C)(?:\+|%20)?(-?\d+\.\d+)/i,
   /^geo:(-?\d+\.\d+),(-?\d+\.\d+)/i,
-  /^(?!.*\/dir\/).*\/@(-?\d+\.\d+),(-?\d+\.\d+)/,
+  // The view of directions or of search results is not centred on a destination.
+  /^(?!.*\/(?:dir|search)\/).*\/@(-?\d+\.\d+),(-?\d+\.\d+)/,
 ];
 
 /** Parses a number with a decimal point or comma. */
@@ -22,6 +23,9 @@ export const parseDecimal = (text) => Number(text.replace(',', '.'));
 
 /** Tests the ranges of WGS84; NaN fails. */
 export const isValidPoint = ({ lat, lng }) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+
+/** Receivers without a fix, and `geo:` links that hold an address, give 0, 0. */
+export const isPlaceholderPoint = ({ lat, lng }) => lat === 0 && lng === 0;
 
 const isInEurope = ({ lat, lng }) =>
   lat >= EUROPE.south && lat <= EUROPE.north && lng >= EUROPE.west && lng <= EUROPE.east;
@@ -86,7 +90,7 @@ export const parseCoordinates = (text) => {
   const normalizedText = normalizeText(text);
   const point =
     parseLink(text.trim()) ?? parsePlainPair(normalizedText) ?? parseHemispherePair(normalizedText);
-  return point && isValidPoint(point) ? point : null;
+  return point && isValidPoint(point) && !isPlaceholderPoint(point) ? point : null;
 };
 
 /** Formats a point with hemispheres, which show how typed coordinates were read. */

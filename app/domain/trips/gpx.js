@@ -1,5 +1,5 @@
 import { Parser } from 'htmlparser2';
-import { isValidPoint, parseDecimal } from './coordinates.js';
+import { isPlaceholderPoint, isValidPoint, parseDecimal } from './coordinates.js';
 import { RouteError } from './routeError.js';
 
 /** A ten-hour recording at one point a second is about 10 MB. */
@@ -24,8 +24,7 @@ const createGpxParser = (text, content) => {
         lineNumber: text.slice(0, parser.startIndex).split('\n').length,
       });
     }
-    // Receivers log 0, 0 while they have no fix.
-    if (lat !== 0 || lng !== 0) line.positions.push([lng, lat]);
+    if (!isPlaceholderPoint({ lat, lng })) line.positions.push([lng, lat]);
   };
 
   const parser = new Parser(

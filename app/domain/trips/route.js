@@ -10,6 +10,8 @@ export const MAX_TRACED_SEGMENT_METERS = 5000;
 /** How far a road is assumed to stray from a straight line, as a fraction of the line's length. */
 export const DETOUR_RATIO = 0.2;
 export const MAX_ROUTE_POINTS = 5000;
+/** A track is sparse when most of its length is in segments longer than this. */
+const MAX_DENSE_SEGMENT_METERS = 500;
 const MAX_RUN_METERS = 4000;
 const MAX_NAME_LENGTH = 80;
 const TOLERANCES_METERS = [10, 25, 50, 100, 250];
@@ -47,13 +49,16 @@ const splitIntoRuns = (positions, segmentLengths) => {
   return runs;
 };
 
-/** A planned route may list only its turns, so the road between two of them is known less exactly. */
-const getPlannedRouteRadius = (segmentLengths) =>
-  DETOUR_RATIO *
-  segmentLengths.reduce(
-    (longest, length) => (length > MAX_TRACED_SEGMENT_METERS ? longest : Math.max(longest, length)),
-    0,
-  );
+/**
+ * Returns how far the road may stray from the line. A planned route may list only its turns, and a
+ * telematics track has a point every minute or so; only a dense track follows the road.
+ */
+const getDetourRadius = (segmentLengths, isTrack) => {
+  const tracedLengths = segmentLengths.filter((length) => length <= MAX_TRACED_SEGMENT_METERS);
+  const longLengths = tracedLengths.filter((length) => length > MAX_DENSE_SEGMENT_METERS);
+  if (isTrack && sumValues(longLengths) <= sumValues(tracedLengths) / 2) return 0;
+  return Math.ceil(DETOUR_RATIO * tracedLengths.reduce((longest, length) => Math.max(longest, length), 0));
+};
 
 /**
  * Builds a trip's `route` from the result of `parseGpx`, with the smallest tolerance that fits
@@ -72,7 +77,7 @@ export const createRoute = ({ name, positions, isTrack }) => {
     return {
       name: [...name].slice(0, MAX_NAME_LENGTH).join(''),
       points: keptPoints.map(({ position }) => position.map(roundDegrees)),
-      radius_m: tolerance + (isTrack ? 0 : Math.ceil(getPlannedRouteRadius(segmentLengths))),
+      radius_m: tolerance + getDetourRadius(segmentLengths, isTrack),
       zone_ids: [],
     };
   }

@@ -53,6 +53,8 @@ test.each([
   // O is east in German and west in French, Spanish and Italian.
   '48.1N 11.5O',
   'https://maps.example.com/maps/dir/Munich/Verona/@46.7,11.2,8z',
+  'https://maps.example.com/maps/search/Depot/@48.1,11.5,9z',
+  'geo:0.0,0.0?q=Rue+de+Rivoli',
 ])('%j is not read as coordinates', (text) => {
   expect(parseCoordinates(text)).toBeNull();
 });

@@ -44,6 +44,19 @@ describe('createRoute', () => {
     expect(() => createTrack(positions)).toThrow(expect.objectContaining({ code: 'route_too_long' }));
   });
 
+  test('a track with a point every 3 km lists a zone beside its line', () => {
+    const zone = buildZone({
+      geometry: buildSquareGeometry({ lat: 50.5, lng: 10.105 }),
+      outline_accuracy_m: 0,
+    });
+    const route = createTrack(buildLine([10, 50], [10, 51], 38));
+    expect(findRouteZones(route, createZoneIndex([zone])).hits).toMatchObject([{ relation: 'may_cross' }]);
+  });
+
+  test('a dense track with one long segment keeps the smallest radius', () => {
+    expect(createTrack([...buildLine([10, 50], [10, 50.1]), [10, 50.12]]).radius_m).toBe(10);
+  });
+
   test('a planned route that lists only its turns gets a radius that grows with their spacing', () => {
     expect(
       createRoute({
