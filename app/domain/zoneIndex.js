@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import { expandBounds, getBounds } from './geometry/bounds.js';
+import { expandBounds, getBounds, getRingBounds } from './geometry/bounds.js';
 import { toPosition } from './geometry/distance.js';
 import { IndexedPolygon } from './geometry/IndexedPolygon.js';
 
@@ -101,7 +101,7 @@ export const createZoneIndex = (zones) => {
       .flatMap((ring) => findLineContacts(ring, { isExact: true, filterZone }));
     // A polygon that lies wholly inside the zone touches none of the zone's rings.
     const enclosedParts = zone.geometry.coordinates
-      .flatMap((rings) => searchParts(...getBounds(rings[0])))
+      .flatMap((rings) => searchParts(...getRingBounds(rings[0])))
       .filter((part) => filterZone(part.zone))
       .filter(({ polygon }) => {
         const [lng, lat] = polygon.rings[0][0];

@@ -5,11 +5,11 @@ import { useDays } from './useDays.js';
 import { useRecords } from './useRecords.js';
 import { useRelevantZones } from './useRelevantZones.js';
 
-/** Returns tomorrow's alerts and then today's, each newest first. */
-export const useAlerts = () => {
+/** Returns tomorrow's alerts and then today's, each newest first; none while `isEnabled` is false. */
+export const useAlerts = ({ isEnabled = true } = {}) => {
   const notices = useRecords('notices');
   const alertReads = useRecords('alert_reads');
-  const relevantZones = useRelevantZones();
+  const relevantZones = useRelevantZones({ isEnabled });
   const { today } = useDays();
   return useMemo(
     () => listAlerts({ notices, alertReads, relevantZones, today }),

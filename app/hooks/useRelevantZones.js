@@ -8,9 +8,12 @@ import { useRecords } from './useRecords.js';
 import { useSettings } from './useSettings.js';
 import { useZoneIndex } from './useZoneIndex.js';
 
-/** Returns the zones that the user gets alerts for, as `findRelevantZones` does; none without the feature. */
-export const useRelevantZones = () => {
-  const hasAlerts = useAccess().hasFeature('alerts');
+/**
+ * Returns the zones that the user gets alerts for, as `findRelevantZones` does; none without the feature
+ * or while `isEnabled` is false.
+ */
+export const useRelevantZones = ({ isEnabled = true } = {}) => {
+  const hasAlerts = useAccess().hasFeature('alerts') && isEnabled;
   const watchedZones = useRecords('watched_zones');
   const trips = useRecords('trips');
   const zoneIndex = useZoneIndex();

@@ -1,4 +1,4 @@
-import { expandBounds, getBounds } from './bounds.js';
+import { expandBounds, getBounds, getRingBounds } from './bounds.js';
 import {
   getDistance,
   getDistanceToSegment,
@@ -18,7 +18,7 @@ export class IndexedPolygon {
   /** @param {number[][][]} rings Closed GeoJSON rings, the outer ring first. */
   constructor(rings) {
     this.rings = rings;
-    this.bounds = getBounds(rings[0]);
+    this.bounds = getRingBounds(rings[0]);
     const [west, south, east, north] = this.bounds;
     this.center = [(west + east) / 2, (south + north) / 2];
     this.circleRadius = Math.max(

@@ -22,6 +22,14 @@ export const getBounds = (positions) => {
   return [west, south, east, north];
 };
 
+const boundsByRing = new WeakMap();
+
+/** `getBounds`, memoised for the rings of outlines, which the zone index and the map both need at launch. */
+export const getRingBounds = (ring) => {
+  if (!boundsByRing.has(ring)) boundsByRing.set(ring, getBounds(ring));
+  return boundsByRing.get(ring);
+};
+
 /** Returns bounds that contain every position within `radiusMeters` of `bounds`. */
 export const expandBounds = (bounds, radiusMeters) => {
   const latitudeMargin = radiusMeters / METERS_PER_DEGREE;

@@ -1,13 +1,15 @@
-import { getBounds } from './bounds.js';
+import { getRingBounds } from './bounds.js';
 
 /** Returns the longitudes, ascending, at which `rings` cross `latitude`. */
 const getCrossings = (rings, latitude) => {
   const longitudes = [];
   for (const ring of rings) {
+    let isNorth = ring[0][1] > latitude;
     for (let index = 1; index < ring.length; index++) {
+      if (ring[index][1] > latitude === isNorth) continue;
+      isNorth = !isNorth;
       const start = ring[index - 1];
       const end = ring[index];
-      if (start[1] > latitude === end[1] > latitude) continue;
       longitudes.push(start[0] + ((latitude - start[1]) / (end[1] - start[1])) * (end[0] - start[0]));
     }
   }
@@ -21,7 +23,7 @@ const getCrossings = (rings, latitude) => {
 export const getInteriorPosition = (geometry) => {
   let widestSpan = { width: -1, position: geometry.coordinates[0][0][0] };
   for (const rings of geometry.coordinates) {
-    const [, south, , north] = getBounds(rings[0]);
+    const [, south, , north] = getRingBounds(rings[0]);
     const latitude = (south + north) / 2;
     const longitudes = getCrossings(rings, latitude);
     for (let index = 1; index < longitudes.length; index += 2) {

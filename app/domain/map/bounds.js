@@ -1,4 +1,4 @@
-import { getBounds } from '../geometry/bounds.js';
+import { getRingBounds } from '../geometry/bounds.js';
 import { getLongitudeScale } from '../geometry/distance.js';
 import { getWorldSize } from './projection.js';
 
@@ -16,7 +16,7 @@ export const mergeBounds = (boundsList) =>
 
 /** Bounds of all parts of the zone's outline. */
 export const getZoneBounds = (zone) =>
-  mergeBounds(zone.geometry.coordinates.map(([outerRing]) => getBounds(outerRing)));
+  mergeBounds(zone.geometry.coordinates.map(([outerRing]) => getRingBounds(outerRing)));
 
 export const doBoundsIntersect = (first, second) =>
   first[0] <= second[2] && second[0] <= first[2] && first[1] <= second[3] && second[1] <= first[3];
