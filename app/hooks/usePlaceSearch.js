@@ -10,6 +10,7 @@ const NO_RESPONSE = { query: null, places: [], hasFailed: false };
  * Suggests places for `query`: typed coordinates and cached zones at once, then the geocoder's results.
  * The previous results stay while the next ones load, so that the list does not jump at each key.
  * @returns {{
+ *   query: string,
  *   places: import('../domain/trips/places.js').Place[],
  *   status: 'idle' | 'searching' | 'done' | 'needs_connection',
  *   retry: () => void,
@@ -49,6 +50,7 @@ export const usePlaceSearch = (query) => {
     return response.hasFailed ? 'needs_connection' : 'done';
   };
   return {
+    query: trimmedQuery,
     places: [...localPlaces, ...response.places],
     status: getStatus(),
     retry: () => setResponse(NO_RESPONSE),

@@ -6,6 +6,14 @@ import { test } from '../support/fixtures.js';
 test.use({ hasSampleData: true });
 
 const MANAGER = { email: 'manager@example.com' };
+const TEN_STOPS = Array(10).fill({
+  address: 'Villingen-Schwenningen, Baden-Württemberg',
+  lat: 48.06,
+  lng: 8.46,
+  precision: 'town',
+  radius_m: 8000,
+  zone_ids: [],
+});
 
 const openCheck = async (app, page) => {
   await app.openSignedIn(MANAGER);
@@ -92,21 +100,32 @@ test('trips', async ({ app, page }) => {
   await captureScreen(page, 'trips-blocked-result');
 });
 
+test('check of ten stops whose trip was deleted elsewhere', async ({ app, page, server }) => {
+  const { pool } = server;
+  const account = await createAccount({ pool, vehicles: [{ plate: 'TR-4471' }] });
+  const fields = { org_id: account.orgId, created_by: account.userId, vehicle_id: account.vehicles[0].id };
+  const trip = await createTrip(pool, { ...fields, name: 'Black Forest', stops: TEN_STOPS });
+  await app.openSignedIn(account);
+  await app.openSection('Trips');
+  await page.getByRole('button', { name: 'Check again' }).click();
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await page.request.delete(`${server.url}/trips/${trip.id}`, {
+    params: { updated_at: new Date().toISOString() },
+    headers: { authorization: `Bearer ${account.token}` },
+  });
+  await app.sync();
+  await captureScreen(page, 'check-deleted-trip');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await captureScreen(page, 'check-result-missing');
+});
+
 test('trips: empty, long names and read-only', async ({ app, page, server: { pool } }) => {
   const account = await createAccount({ pool, vehicles: [{ plate: 'TR-4471' }] });
   await app.openSignedIn(account);
   await app.openSection('Trips');
   await captureScreen(page, 'trips-empty');
 
-  const stop = {
-    address: 'Villingen-Schwenningen, Baden-Württemberg',
-    lat: 48.06,
-    lng: 8.46,
-    precision: 'town',
-    radius_m: 8000,
-    zone_ids: [],
-  };
-  const fields = { org_id: account.orgId, created_by: account.userId, stops: Array(10).fill(stop) };
+  const fields = { org_id: account.orgId, created_by: account.userId, stops: TEN_STOPS };
   await createTrip(pool, {
     ...fields,
     name: 'Weekly round of all building sites in the Black Forest and back',

@@ -32,6 +32,13 @@ for (const login of ['manager', 'large']) {
   });
 }
 
+test('overview without vehicles, offline', async ({ app, page, server }) => {
+  await app.openSignedIn(await createAccount({ pool: server.pool }));
+  await app.openSection('Fleet');
+  await app.goOffline();
+  await captureScreen(page, 'fleet-empty-offline');
+});
+
 test('overview without zones', async ({ app, page, server }) => {
   await app.openSignedIn(await createAccount({ pool: server.pool, tier: 'pro', vehicles: [{}] }));
   await app.openSection('Fleet');

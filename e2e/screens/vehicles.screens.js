@@ -30,7 +30,7 @@ test('list, menu and selection', async ({ app, page }) => {
   await captureScreen(page, 'credential-many-vehicles');
 });
 
-for (const login of ['empty', 'driver', 'past-due']) {
+for (const login of ['empty', 'driver', 'past-due', 'large']) {
   test(`list of ${login}`, async ({ app, page }) => {
     await openVehicles(app, { email: `${login}@example.com` });
     await captureScreen(page, `vehicles-${login}`);

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { buildNotice, buildTrip, buildVehicle, buildZone } from '../support/builders.js';
 import { pressButton } from '../support/checkSteps.js';
-import { openSection, renderApp, syncApp } from '../support/renderApp.jsx';
+import { renderApp, syncApp } from '../support/renderApp.jsx';
 
 const EMPTY_TITLE = 'No restrictions announced for tomorrow in your watched zones';
 const content = {
@@ -10,10 +11,9 @@ const content = {
 };
 const twoNotices = [buildNotice(), buildNotice({ id: 'notice-2', zone_id: 'zone-2' })];
 
-const openAlerts = async (records) => {
-  const app = await renderApp({ records: { ...content, ...records } });
-  await openSection(app.user, 'Alerts');
-  return app;
+const openAlerts = (records) => {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('zoneahead://alerts');
+  return renderApp({ records: { ...content, ...records } });
 };
 const waitForReadIds = (api, expectedIds) =>
   waitFor(() => expect(api.getRecords('alert_reads').map(({ id }) => id)).toEqual(expectedIds));
@@ -75,6 +75,19 @@ test('the empty state says that a ban may still come until there is data from th
   jest.setSystemTime(new Date(2027, 0, 11, 18, 30));
   await syncApp(runtime);
   expect(screen.getByText(/^As of 18:30\. Each zone’s usual rules/)).toBeOnTheScreen();
+});
+
+test('with only a trip, the empty state still says that a ban may come', async () => {
+  jest.setSystemTime(new Date(2027, 0, 11, 9, 30));
+  await openAlerts({ watched_zones: [], trips: [buildTrip()] });
+  expect(screen.getByText(/A ban may still come/)).toBeOnTheScreen();
+});
+
+test("the watchlist says that tomorrow's notices may still come", async () => {
+  jest.setSystemTime(new Date(2027, 0, 11, 9, 30));
+  const { user } = await openAlerts();
+  await pressButton(user, 'Watchlist, 2 zones watched');
+  expect(screen.getByText(/^More notices for tomorrow may still come/)).toBeOnTheScreen();
 });
 
 test('with nothing watched, the empty state leads to the map', async () => {

@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildVehicle, buildZone } from '../support/builders.js';
 import { enterStop, pressButton, submitCheck } from '../support/checkSteps.js';
 import { buildGpx, buildLine } from '../support/gpxBuilder.js';
 import { openSection, renderApp } from '../support/renderApp.jsx';
 
-const openCheck = async (services) => {
-  const records = { zones: [buildZone({ name: 'Berlin Umweltzone' })], vehicles: [buildVehicle()] };
+const openCheck = async (services, vehicles = [buildVehicle()]) => {
+  const records = { zones: [buildZone({ name: 'Berlin Umweltzone' })], vehicles };
   const app = await renderApp({ records, services });
   await openSection(app.user, 'Check destination');
   return app;
@@ -77,6 +77,37 @@ test('leaving with typed text asks first', async () => {
   await pressButton(user, 'Back');
   await pressButton(user, 'Keep editing');
   expect(getStopText(1)).toBe('Depot road');
+});
+
+test('a notification that would close the result and its form asks first', async () => {
+  const { user, services } = await openCheck();
+  await enterStop(user, 1, '52.5, 13.4');
+  await enterStop(user, 2, '48.1, 11.5');
+  await submitCheck(user);
+  await screen.findByText('Save trip');
+  await act(async () => services.notifications.press());
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a vehicle chosen on the result is kept after going back to the form', async () => {
+  const { user } = await openCheck({}, [buildVehicle(), buildVehicle({ id: 'vehicle-2', plate: 'TR-9000' })]);
+  await enterStop(user, 1, '52.5, 13.4');
+  await submitCheck(user);
+  await pressButton(user, 'Vehicle: Choose a vehicle');
+  await user.press(screen.getByRole('radio', { name: /^TR-9000/ }));
+  await pressButton(user, 'Back');
+  expect(screen.getByLabelText(/^Vehicle: TR-9000/)).toBeOnTheScreen();
+});
+
+test('a typed trip name survives closing the sheet', async () => {
+  const { user } = await openCheck();
+  await enterStop(user, 1, '52.5, 13.4');
+  await submitCheck(user);
+  await pressButton(user, 'Save trip');
+  fireEvent.changeText(screen.getByLabelText('Trip name'), 'Museum delivery');
+  await pressButton(user, 'Close');
+  await pressButton(user, 'Save trip');
+  expect(screen.getByLabelText('Trip name')).toHaveDisplayValue('Museum delivery');
 });
 
 test('a route file gives an empty form its stops, and the result the distance to each zone', async () => {

@@ -2,10 +2,12 @@ import { screen } from '@testing-library/react-native';
 import {
   buildCredential,
   buildCredentialScheme,
+  buildExemption,
   buildRule,
   buildVehicle,
   buildZone,
 } from '../support/builders.js';
+import { syncApp } from '../support/renderApp.jsx';
 import { renderSection } from '../support/vehicleSteps.js';
 
 const buildFleet = (vehicleCount) =>
@@ -62,4 +64,26 @@ test('a future loss of access opens the verdicts of that date', async () => {
 
   await user.press(screen.getByRole('radio', { name: 'Today' }));
   expect(screen.getByRole('button', { name: 'TR-0, Allowed' })).toBeOnTheScreen();
+});
+
+test('a vehicle with an exemption still shows its missing credential', async () => {
+  const { press } = await renderFleet({
+    zone: { required_credential: 'badge' },
+    rules: [buildRule({ max_weight_t: 12 })],
+    exemptions: [buildExemption({ applies_to_classes: ['truck'] })],
+  });
+
+  await press(/^Berlin: 0 of 2/);
+
+  expect(screen.getByLabelText(/^TR-0, Allowed with exemption/)).toHaveTextContent(/Badge/);
+});
+
+test("a zone's verdicts say when they come from offline data", async () => {
+  const { api, press, runtime } = await renderFleet({});
+
+  await press(/^Berlin: 2 of 2/);
+  api.setOffline(true);
+  await syncApp(runtime);
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });

@@ -2,13 +2,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import {
   buildContract,
+  buildExemption,
   buildNotice,
   buildRule,
   buildTrip,
   buildVehicle,
   buildZone,
 } from '../support/builders.js';
-import { pressButton, submitCheck } from '../support/checkSteps.js';
+import { enterStop, pressButton, submitCheck } from '../support/checkSteps.js';
 import { openSection, renderApp, syncApp } from '../support/renderApp.jsx';
 
 const content = {
@@ -17,8 +18,8 @@ const content = {
   vehicles: [buildVehicle({ euro_standard: 5 }), buildVehicle({ id: 'vehicle-2', plate: 'TR-9000' })],
 };
 
-const openTrips = async (trips, contract) => {
-  const app = await renderApp({ contract, records: { ...content, trips } });
+const openTrips = async (trips, { records, ...options } = {}) => {
+  const app = await renderApp({ ...options, records: { ...content, trips, ...records } });
   await openSection(app.user, 'Trips');
   return app;
 };
@@ -47,6 +48,34 @@ test("a trip's verdict follows a new ban", async () => {
   expect(screen.getByText('Blocked')).toBeOnTheScreen();
 });
 
+test('a missing credential is shown beside an exemption', async () => {
+  const zones = [buildZone({ required_credential: 'badge' })];
+  const exemptions = [buildExemption({ applies_to_classes: ['truck'] })];
+  await openTrips([buildTrip()], { records: { zones, exemptions } });
+  expect(screen.getByLabelText(/^Berlin delivery.*Allowed with exemption/)).toHaveTextContent(
+    /Credential missing/,
+  );
+});
+
+test('a screen reader hears that a ban may still come for an allowed trip', async () => {
+  const zones = [buildZone({ has_daily_notices: true })];
+  await openTrips([buildTrip({ vehicle_id: 'vehicle-2', date: '2027-01-13' })], { records: { zones } });
+  expect(screen.getByLabelText(/Allowed, A ban for this day may still be announced/)).toBeOnTheScreen();
+});
+
+test('an edit survives the deletion of its trip on another device, and restores it', async () => {
+  const { user, api, runtime } = await openTrips([buildTrip()]);
+  await chooseFromMenu(user, 'Edit');
+  await enterStop(user, 2, '48.1, 11.5');
+  api.deleteRecords('trips', ['trip-1']);
+  await syncApp(runtime);
+  expect(screen.getByText('This trip was deleted')).toBeOnTheScreen();
+  await submitCheck(user);
+  await confirmSave(user, 'Save trip');
+  await waitForServerTrips(api, [{ id: 'trip-1', stops: [{ order: 0 }, { lat: 48.1 }] }]);
+  expect(screen.getByText('1 saved')).toBeOnTheScreen();
+});
+
 test('a trip without a vehicle asks for one', async () => {
   const { user } = await openTrips([buildTrip({ vehicle_id: null })]);
   await pressButton(user, 'Choose a vehicle');
@@ -66,11 +95,7 @@ test('a failing trip can be saved with a vehicle that would pass', async () => {
 
 test('editing a trip for a later date says that its bans are not known, and saves over it', async () => {
   const DatePicker = jest.fn(() => null);
-  const { user, api } = await renderApp({
-    records: { ...content, trips: [buildTrip()] },
-    services: { DatePicker },
-  });
-  await openSection(user, 'Trips');
+  const { user, api } = await openTrips([buildTrip()], { services: { DatePicker } });
   await chooseFromMenu(user, 'Edit');
   await user.press(screen.getByRole('radio', { name: 'Other date' }));
   await act(async () => DatePicker.mock.lastCall[0].onChange('2027-02-01'));
@@ -131,7 +156,7 @@ test.each([
     { status: 'past_due', access: 'read_only', read_only_until: '2027-01-15' },
   ],
 ])('%s can neither edit nor delete', async (_, contractFields) => {
-  const { user } = await openTrips([buildTrip()], buildContract(contractFields));
+  const { user } = await openTrips([buildTrip()], { contract: buildContract(contractFields) });
   await pressButton(user, 'Options for Berlin delivery');
   expect(screen.getByRole('button', { name: 'Share as text' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Edit|Delete)$/ })).toBeNull();

@@ -77,3 +77,14 @@ test('a failed write keeps the form open and says so', async () => {
   expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Gross weight')).toHaveDisplayValue('26');
 });
+
+test('a vehicle deleted on another device keeps its form, which says so', async () => {
+  const { api, runtime } = await openVehicleForm();
+
+  fillField('Gross weight', '26');
+  api.deleteRecords('vehicles', ['vehicle-1']);
+  await syncApp(runtime);
+
+  expect(screen.getByText('This no longer exists')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Gross weight')).toHaveDisplayValue('26');
+});

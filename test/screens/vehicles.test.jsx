@@ -88,6 +88,16 @@ test('one credential is added to the selected vehicles that lack it', async () =
   ]);
 });
 
+test('the selection is kept after going back from the credential form', async () => {
+  const { press, user } = await renderSection('Vehicles', { records: { vehicles: [truck, van] } });
+
+  await user.longPress(queryButton(/^TR-4471/));
+  await press('Add credential');
+  await press('Back');
+
+  expect(screen.getByText('1 selected')).toBeOnTheScreen();
+});
+
 test('a credential is deleted after a confirmation', async () => {
   const { api, press, runtime } = await renderSection('Vehicles', {
     records: { vehicles: [truck], credentials: [buildCredential()] },

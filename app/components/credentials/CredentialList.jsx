@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAccess } from '../../hooks/useAccess.js';
 import { useCredentialDescriber } from '../../hooks/useCredentialDescriber.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { usePendingIds } from '../../hooks/usePendingIds.js';
 import { useVerdictLookup } from '../../hooks/useVerdictLookup.js';
 import AppText from '../AppText.jsx';
@@ -19,12 +20,13 @@ const CredentialList = ({ vehicleId, variant }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canEditVehicles } = useAccess();
+  const { compareTexts } = useFormat();
   const describeCredential = useCredentialDescriber();
   const pendingIds = usePendingIds('credentials');
   const entries = useVerdictLookup()
     .getVehicleCredentials(vehicleId)
     .map((credential) => ({ credential, ...describeCredential(credential) }))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareTexts(first.name, second.name));
 
   const openEditor = (credentialId) =>
     navigation.navigate('CredentialEdit', { vehicleIds: [vehicleId], credentialId });

@@ -8,13 +8,13 @@ import RowGroup from '../RowGroup.jsx';
 import PlaceRow from './PlaceRow.jsx';
 
 /** The card for the result of `usePlaceSearch`. `children` are further rows. It does not scroll by itself. */
-const PlaceSuggestions = ({ search: { places, status, retry }, onSelect, style, children }) => {
+const PlaceSuggestions = ({ search: { query, places, status, retry }, onSelect, style, children }) => {
   const { t } = useTranslation();
   if (status === 'idle' && !children) return null;
   return (
     <RowGroup variant="outlined" style={[styles.card, style]}>
       {places.map((place) => (
-        <PlaceRow key={getPlaceKey(place)} place={place} onPress={() => onSelect(place)} />
+        <PlaceRow key={getPlaceKey(place)} place={place} query={query} onPress={() => onSelect(place)} />
       ))}
       {status === 'searching' && places.length === 0 && (
         <ListRow

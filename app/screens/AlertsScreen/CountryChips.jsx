@@ -8,10 +8,10 @@ import { useFormat } from '../../hooks/useFormat.js';
 /** `value` is one of the country codes in `countries`, or null for all. */
 const CountryChips = ({ countries, value, onChange }) => {
   const { t } = useTranslation();
-  const { formatCountry } = useFormat();
+  const { compareTexts, formatCountry } = useFormat();
   const options = countries
     .map((code) => ({ code, title: formatCountry(code) }))
-    .sort((first, second) => first.title.localeCompare(second.title));
+    .sort((first, second) => compareTexts(first.title, second.title));
   return (
     <ScrollView
       horizontal

@@ -9,16 +9,16 @@ import RowGroup from '../../components/RowGroup.jsx';
 import VehicleChoiceSheet from '../../components/VehicleChoiceSheet.jsx';
 import { radii, spacing } from '../../constants/theme.js';
 import { findPassingVehicles, getFailedFindings } from '../../domain/trips/tripCheck.js';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useVerdictLookup } from '../../hooks/useVerdictLookup.js';
-
-const SHOWN_PLATE_COUNT = 2;
 
 /** For a check that `vehicle` fails, the fleet's vehicles that may enter all of its zones. */
 const PassingVehicles = ({ check, date, vehicle, onSelect }) => {
   const { t } = useTranslation();
   const vehicles = useRecords('vehicles');
   const verdictLookup = useVerdictLookup();
+  const isCompact = useIsCompactScreen();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isNeeded = vehicles.length > 1 && getFailedFindings(check).length > 0;
   const passingVehicles = useMemo(
@@ -38,7 +38,7 @@ const PassingVehicles = ({ check, date, vehicle, onSelect }) => {
           title={t('check.passing.title', { count: passingVehicles.length })}
           onPress={() => setIsSheetOpen(true)}
         >
-          <PlateList vehicles={passingVehicles.slice(0, SHOWN_PLATE_COUNT)} style={styles.plates} />
+          <PlateList vehicles={passingVehicles} maxCount={isCompact ? 1 : 2} style={styles.plates} />
         </ListRow>
       </RowGroup>
       {isSheetOpen && (

@@ -18,7 +18,7 @@ import { useRecords } from '../../hooks/useRecords.js';
 /** The known schemes, then the zones that require a credential, with a search by name or country. */
 const CredentialTypeList = ({ selectedKey, onSelect }) => {
   const { t } = useTranslation();
-  const { formatCountry } = useFormat();
+  const { compareTexts, formatCountry } = useFormat();
   const describeCredential = useCredentialDescriber();
   const schemes = useRecords('credential_schemes');
   const zones = useRecords('zones');
@@ -34,7 +34,7 @@ const CredentialTypeList = ({ selectedKey, onSelect }) => {
         })
         .sort(
           (first, second) =>
-            first.countryName.localeCompare(second.countryName) || first.name.localeCompare(second.name),
+            compareTexts(first.countryName, second.countryName) || compareTexts(first.name, second.name),
         );
     const createSearch = (types) =>
       createTextSearch(toOptions(types), ({ name, countryName }) => `${name} ${countryName}`);
@@ -50,7 +50,7 @@ const CredentialTypeList = ({ selectedKey, onSelect }) => {
         search: createSearch(zones.map((zone) => toCredentialType({ zone }))),
       },
     ];
-  }, [t, schemes, zones, describeCredential, formatCountry]);
+  }, [t, schemes, zones, describeCredential, compareTexts, formatCountry]);
 
   const sections = allSections
     .map((section) => ({ ...section, data: section.search(query) }))

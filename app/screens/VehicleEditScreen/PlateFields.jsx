@@ -18,7 +18,7 @@ const PLATE_COUNTRIES =
 /** The plate and its country. The plate's error runs under both, where it has room. */
 const PlateFields = ({ control, rules, isAutoFocused }) => {
   const { t } = useTranslation();
-  const { formatCountry } = useFormat();
+  const { compareTexts, formatCountry } = useFormat();
   const country = useWatch({ control, name: 'plate_country' });
   const {
     field: { ref, value, onChange, onBlur },
@@ -30,8 +30,8 @@ const PlateFields = ({ control, rules, isAutoFocused }) => {
       [...new Set([...PLATE_COUNTRIES, country])]
         .filter(Boolean)
         .map((code) => ({ value: code, title: formatCountry(code) }))
-        .sort((first, second) => first.title.localeCompare(second.title)),
-    [country, formatCountry],
+        .sort((first, second) => compareTexts(first.title, second.title)),
+    [country, compareTexts, formatCountry],
   );
 
   return (

@@ -6,10 +6,12 @@ import FormField from '../../components/FormField.jsx';
 import FormTextField from '../../components/FormTextField.jsx';
 import Row from '../../components/Row.jsx';
 import SelectField from '../../components/SelectField.jsx';
+import { spacing } from '../../constants/theme.js';
 import { ENGINE_FUELS, EURO_STANDARDS, FUELS } from '../../domain/vehicleFields.js';
 import { isZeroEmission } from '../../domain/vehicleFilters.js';
 import { useDays } from '../../hooks/useDays.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import FieldGroup from './FieldGroup.jsx';
 import PlateFields from './PlateFields.jsx';
@@ -22,6 +24,7 @@ const VehicleFields = ({ control, vehicleId, focusField, onGroupLayout }) => {
   const { formatEuroStandard } = useFormat();
   const { settings } = useSettings();
   const { today } = useDays();
+  const isCompact = useIsCompactScreen();
   const rules = useFieldRules(vehicleId);
   const [vehicleClass, fuel] = useWatch({ control, name: ['class', 'fuel'] });
 
@@ -32,6 +35,7 @@ const VehicleFields = ({ control, vehicleId, focusField, onGroupLayout }) => {
     value,
     title: formatEuroStandard(value, vehicleClass),
   })).reverse();
+  const selectStyle = isCompact ? styles.fullWidth : styles.halfWidth;
   const needsEuroStandard = !isZeroEmission({ fuel });
 
   return (
@@ -43,19 +47,19 @@ const VehicleFields = ({ control, vehicleId, focusField, onGroupLayout }) => {
         <FormField component={VehicleClassField} {...getFieldProps('class')} />
       </FieldGroup>
       <FieldGroup {...getGroupProps('fuel', 'euro_standard')}>
-        <Row align="flex-start" canWrap>
+        <Row align="flex-start" canWrap style={styles.selects}>
           <FormField
             component={SelectField}
             {...getFieldProps('fuel')}
             options={toFuelOptions(FUELS)}
-            style={styles.half}
+            style={selectStyle}
           />
           {needsEuroStandard && (
             <FormField
               component={SelectField}
               {...getFieldProps('euro_standard')}
               options={euroOptions}
-              style={styles.half}
+              style={selectStyle}
             />
           )}
         </Row>
@@ -96,7 +100,9 @@ const VehicleFields = ({ control, vehicleId, focusField, onGroupLayout }) => {
 };
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: 130 },
+  selects: { rowGap: spacing.md },
+  halfWidth: { flex: 1 },
+  fullWidth: { width: '100%' },
 });
 
 export default VehicleFields;

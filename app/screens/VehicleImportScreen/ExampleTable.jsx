@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   columns: { flexGrow: 1 },
   column: { flexGrow: 1 },
   separated: { borderLeftWidth: 1, borderLeftColor: palette.border },
-  cell: { paddingVertical: spacing.sm, paddingHorizontal: 6 },
+  cell: { paddingVertical: spacing.sm, paddingHorizontal: 5 },
   title: { backgroundColor: palette.accentTint },
   value: { borderTopWidth: 1, borderTopColor: palette.border },
 });

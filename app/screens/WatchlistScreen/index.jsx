@@ -30,14 +30,14 @@ const renderSectionHeader = ({ section }) => (
 
 const WatchlistScreen = () => {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
+  const { compareTexts, formatDay } = useFormat();
   const { tomorrow } = useDays();
   const isTomorrowKnown = useIsTomorrowKnown();
   const relevantZones = useRelevantZones();
   const entries = useMemo(
     () =>
-      [...relevantZones.values()].sort((first, second) => first.zone.name.localeCompare(second.zone.name)),
-    [relevantZones],
+      [...relevantZones.values()].sort((first, second) => compareTexts(first.zone.name, second.zone.name)),
+    [relevantZones, compareTexts],
   );
 
   if (entries.length === 0) {
