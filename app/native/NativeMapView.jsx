@@ -1,73 +1,35 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import MapView from 'react-native-maps';
-import { MAX_ZOOM, MIN_ZOOM } from '../domain/map/camera.js';
-import BundledTiles from './map/BundledTiles.jsx';
-import { toCamera, toPoint, toRegion } from './map/mapRegion.js';
+import { useState } from 'react';
+import MapSurface from './map/MapSurface.jsx';
 import { NativeLine, NativeMarker, NativePolygon } from './map/NativeOverlays.jsx';
-
-const ANIMATION_DURATION_MS = 400;
-// On Apple Maps the library derives its zoom limits from 512 dp tiles, so they count one level lower.
-const ZOOM_LIMIT_OFFSET = Platform.OS === 'ios' ? -1 : 0;
+import { useMapChildren } from './map/useMapChildren.js';
+import { useTileOverlays } from './map/useTileOverlays.jsx';
 
 /** `services.MapView` on react-native-maps. It only draws; docs/map.md describes the props. */
-const NativeMapView = ({
-  size,
-  targetCamera,
-  isInteractive,
-  polygons,
-  lines,
-  markers,
-  onPress,
-  onCameraChange,
-}) => {
-  const mapRef = useRef(null);
-  const [initialCamera] = useState(targetCamera);
-  const [initialRegion] = useState(() => toRegion(targetCamera, size));
-  const [isReady, setIsReady] = useState(false);
+const NativeMapView = ({ targetCamera, polygons, lines, markers, onCameraChange, ...surfaceProps }) => {
+  const { children, mapKey } = useMapChildren([
+    ...useTileOverlays(),
+    ...polygons.map((polygon) => <NativePolygon key={`polygon:${polygon.key}`} polygon={polygon} />),
+    ...lines.map((line) => <NativeLine key={`line:${line.key}`} line={line} />),
+    ...markers.map((marker) => <NativeMarker key={`marker:${marker.key}`} marker={marker} />),
+  ]);
 
-  const moveCamera = useEffectEvent((camera) =>
-    mapRef.current.animateToRegion(toRegion(camera, size), ANIMATION_DURATION_MS),
-  );
-  useEffect(() => {
-    if (isReady && targetCamera !== initialCamera) moveCamera(targetCamera);
-  }, [isReady, targetCamera, initialCamera]);
-
-  // A marker consumes the press on both platforms, and reports its own coordinate instead.
-  const handlePress = ({ nativeEvent }) => onPress(toPoint(nativeEvent.coordinate));
+  // A new map starts where the user left the previous one, unless the target has changed since.
+  const [lastMove, setLastMove] = useState(null);
+  const handleCameraChange = (camera) => {
+    setLastMove({ camera, targetCamera });
+    onCameraChange(camera);
+  };
 
   return (
-    <MapView
-      ref={mapRef}
-      testID="native-map"
-      style={StyleSheet.absoluteFill}
-      mapType="none"
-      userInterfaceStyle="light"
-      initialRegion={initialRegion}
-      minZoomLevel={MIN_ZOOM + ZOOM_LIMIT_OFFSET}
-      maxZoomLevel={MAX_ZOOM + ZOOM_LIMIT_OFFSET}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
-      onPress={handlePress}
-      onMarkerPress={handlePress}
-      onRegionChangeComplete={(region) => onCameraChange(toCamera(region, size))}
+    <MapSurface
+      key={mapKey}
+      initialCamera={lastMove?.targetCamera === targetCamera ? lastMove.camera : targetCamera}
+      targetCamera={targetCamera}
+      onCameraChange={handleCameraChange}
+      {...surfaceProps}
     >
-      <BundledTiles />
-      {polygons.map((polygon) => (
-        <NativePolygon key={polygon.key} polygon={polygon} />
-      ))}
-      {lines.map((line) => (
-        <NativeLine key={line.key} line={line} />
-      ))}
-      {markers.map((marker) => (
-        <NativeMarker key={marker.key} marker={marker} />
-      ))}
-    </MapView>
+      {children}
+    </MapSurface>
   );
 };
 

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { PixelRatio, Platform, Text } from 'react-native';
+import { AppState, PixelRatio, Platform, Text } from 'react-native';
 import MapView, { Marker, Polygon, Polyline, UrlTile } from 'react-native-maps';
 import { ServicesContext } from '../../app/context/ServicesContext.jsx';
 import NativeMapView from '../../app/native/NativeMapView.jsx';
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.mock('../../assets/tileSet.json', () => ({ version: 'v1', directories: [] }));
 
 const BERLIN_CAMERA = { center: { lat: 52.5, lng: 13.4 }, zoom: 9.5 };
@@ -39,6 +41,21 @@ const renderMap = async (props) => {
   await act(async () => fireMapEvent('mapReady'));
 };
 
+const createMarkers = (...keys) =>
+  keys.map((key) => ({
+    key,
+    point: BERLIN_CAMERA.center,
+    size: { width: 80, height: 20 },
+    offset: { x: 0, y: 0 },
+    element: <Text>{key}</Text>,
+  }));
+const getMapInstance = () => screen.UNSAFE_getByType(MapView).instance;
+
+beforeEach(() => {
+  useIsFocused.mockReturnValue(true);
+  AppState.currentState = 'active';
+});
+
 test('bundled tiles replace the base map, with the backdrop under the detail', async () => {
   await renderMap();
   expect(getProps(MapView).mapType).toBe('none');
@@ -71,9 +88,7 @@ test('the region that the map starts with is reported as the same camera', async
 
 test('a target camera that arrives before the map is ready is applied when it is', async () => {
   render(createElement());
-  const animateToRegion = jest
-    .spyOn(screen.UNSAFE_getByType(MapView).instance, 'animateToRegion')
-    .mockReturnValue();
+  const animateToRegion = jest.spyOn(getMapInstance(), 'animateToRegion').mockReturnValue();
   screen.rerender(createElement({ targetCamera: { center: { lat: 48.85, lng: 2.35 }, zoom: 11 } }));
   expect(animateToRegion).not.toHaveBeenCalled();
   await act(async () => fireMapEvent('mapReady'));
@@ -118,3 +133,42 @@ test('the offset of a marker becomes its anchor', async () => {
   expect(getProps(Marker)).toMatchObject({ anchor: { x: 0.25, y: 0.75 }, centerOffset: { x: 20, y: -5 } });
   expect(screen.getByText('Berlin')).toBeOnTheScreen();
 });
+
+test('a new child is appended, and the others keep their order', async () => {
+  await renderMap({ markers: createMarkers('Berlin', 'Bonn', 'Kiel') });
+  screen.rerender(createElement({ markers: createMarkers('Ulm', 'Kiel', 'Berlin') }));
+  expect(screen.UNSAFE_getAllByType(Text).map(({ props }) => props.children)).toEqual([
+    'Berlin',
+    'Kiel',
+    'Ulm',
+  ]);
+});
+
+test('a map in view is kept when its children change', async () => {
+  await renderMap();
+  const map = getMapInstance();
+  screen.rerender(createElement({ markers: createMarkers('Berlin') }));
+  expect(getMapInstance() === map).toBe(true);
+});
+
+test.each([
+  ['under another screen', () => useIsFocused.mockReturnValue(false)],
+  ['in the background', () => Object.assign(AppState, { currentState: 'background' })],
+])('only Android replaces a map whose children change %s', async (_state, hideMap) => {
+  await renderMap();
+  const map = getMapInstance();
+  hideMap();
+  screen.rerender(createElement({ markers: createMarkers('Berlin') }));
+  expect(getMapInstance() !== map).toBe(Platform.OS === 'android');
+});
+
+if (Platform.OS === 'android') {
+  test('a replaced map starts where the user left the previous one', async () => {
+    await renderMap();
+    const region = { ...getProps(MapView).initialRegion, longitude: 9 };
+    fireMapEvent('regionChangeComplete', { region });
+    useIsFocused.mockReturnValue(false);
+    screen.rerender(createElement({ markers: createMarkers('Berlin') }));
+    expect(getProps(MapView).initialRegion.longitude).toBeCloseTo(9);
+  });
+}
