@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildCredential,
   buildCredentialScheme,
@@ -50,6 +50,22 @@ test('renewing an expiring credential without an end date asks first', async () 
   await press('Add renewal');
   await press('Save credential');
   await press('Add the date');
+
+  expect(runtime.getRecords('credentials')).toHaveLength(1);
+});
+
+test('two presses of Save before the next render add one credential', async () => {
+  const { press, runtime } = await renderFleet({
+    vehicles: buildFleet(1),
+    zone: { required_credential: 'badge' },
+  });
+  await press('I have this');
+  const saveButton = screen.getByLabelText('Save credential');
+
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
 
   expect(runtime.getRecords('credentials')).toHaveLength(1);
 });

@@ -27,6 +27,13 @@ test('the search narrows the list, and a card warns of an expiring credential', 
   expect(queryButton(/^TR-4471/)).toBeNull();
 });
 
+test('a credential and its overlapping renewal count once', async () => {
+  const credentials = [buildCredential({ valid_to: '2027-01-20' }), buildCredential({ id: 'credential-2' })];
+  await renderSection('Vehicles', { records: { vehicles: [truck], credentials } });
+
+  expect(queryButton(/^TR-4471.*, 1 valid credential$/)).toBeOnTheScreen();
+});
+
 test.each([
   ['a Fleet driver', { role: 'driver' }],
   [

@@ -54,9 +54,9 @@ const AlertCard = ({ alert, vehicles, onMarkRead }) => {
   return (
     <Card variant={isLifted ? 'plain' : 'raised'} style={[styles.card, isLifted && styles.liftedCard]}>
       <Touchable label={label} onPress={openAlert} style={styles.summary}>
-        <Column gap={0}>
-          <Row gap={spacing.sm} align="flex-start" isSpread canWrap style={styles.header}>
-            <Row gap={spacing.sm} align="flex-start" style={styles.flexible}>
+        <Row gap={spacing.sm} align="flex-start" isSpread canWrap>
+          <Column gap={0} style={styles.title}>
+            <Row gap={spacing.sm} align="flex-start">
               {isUnread && <View style={styles.unreadDot} />}
               <AppText
                 variant="heading"
@@ -67,10 +67,10 @@ const AlertCard = ({ alert, vehicles, onMarkRead }) => {
                 {zone.name}
               </AppText>
             </Row>
-            <ZoneStatusBadge status={status} />
-          </Row>
-          <AppText variant="small">{origin}</AppText>
-        </Column>
+            <AppText variant="small">{origin}</AppText>
+          </Column>
+          <ZoneStatusBadge status={status} />
+        </Row>
         <AppText style={isLifted && styles.liftedText}>{notice.summary}</AppText>
         {Boolean(period) && <FootNote icon="time-outline" text={period} />}
       </Touchable>
@@ -104,8 +104,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: palette.accent,
   },
-  header: { rowGap: 2 },
-  flexible: { flexShrink: 1 },
+  title: { flexShrink: 1 },
   name: { flexShrink: 1, marginTop: 3 },
   liftedText: { color: palette.textMuted, textDecorationLine: 'line-through' },
   // The row is as high as a touch target, and takes the gap above it and the card's padding.

@@ -15,6 +15,7 @@ import VehicleSummary from '../../components/VehicleSummary.jsx';
 import { spacing } from '../../constants/theme.js';
 import { useAccess } from '../../hooks/useAccess.js';
 import { useDays } from '../../hooks/useDays.js';
+import { useExclusiveRunner } from '../../hooks/useExclusiveRunner.js';
 import { useIdSelection } from '../../hooks/useIdSelection.js';
 import { useUnsavedChangesPrompt } from '../../hooks/useUnsavedChangesPrompt.js';
 import CredentialFields from './CredentialFields.jsx';
@@ -27,6 +28,7 @@ const CredentialForm = ({ vehicles, credential, initialType, isStored }) => {
   const { today } = useDays();
   const { canEditVehicles } = useAccess();
   const { updateCredential, addCredential, deleteCredential } = useCredentialActions();
+  const runExclusively = useExclusiveRunner();
   const { selectedIds: excludedIds, toggleId, setSelectedIds: setExcludedIds } = useIdSelection();
   const chosenVehicles = vehicles.filter(({ id }) => !excludedIds.has(id));
   const hasManyVehicles = vehicles.length > 1;
@@ -90,7 +92,7 @@ const CredentialForm = ({ vehicles, credential, initialType, isStored }) => {
       }
       isBusy={formState.isSubmitting}
       isDisabled={chosenVehicles.length === 0}
-      onPress={handleSubmit(saveForm)}
+      onPress={() => runExclusively(handleSubmit(saveForm))}
     />
   );
   const deleteButton = (

@@ -13,6 +13,7 @@ import ScrollBody from '../../components/ScrollBody.jsx';
 import { getFreeSlotCount } from '../../domain/vehicleFields.js';
 import { useAccess } from '../../hooks/useAccess.js';
 import { useEdits } from '../../hooks/useEdits.js';
+import { useExclusiveRunner } from '../../hooks/useExclusiveRunner.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -30,6 +31,7 @@ const VehicleForm = ({ initialVehicle, storedVehicle, focusField, isDraft }) => 
   const { canEditVehicles, vehicleLimit } = useAccess();
   const { createId } = useEdits();
   const { saveVehicle, deleteVehicle } = useVehicleActions();
+  const runExclusively = useExclusiveRunner();
   const { scrollRef, recordOffset, scrollToFirstError } = useFieldScroll(focusField);
   const weightUnit = useSettings().settings.weight_unit;
   const [vehicleId] = useState(() => initialVehicle?.id ?? createId());
@@ -49,11 +51,13 @@ const VehicleForm = ({ initialVehicle, storedVehicle, focusField, isDraft }) => 
   }, [isDraft, trigger]);
 
   const submitForm = (onSaved) =>
-    handleSubmit(async (values) => {
-      if (!(await saveVehicle({ ...toVehicleFields(values, weightUnit), id: vehicleId }))) return;
-      allowLeaving();
-      onSaved();
-    }, scrollToFirstError)();
+    runExclusively(
+      handleSubmit(async (values) => {
+        if (!(await saveVehicle({ ...toVehicleFields(values, weightUnit), id: vehicleId }))) return;
+        allowLeaving();
+        onSaved();
+      }, scrollToFirstError),
+    );
 
   const deleteAndLeave = async () => {
     setIsDeleting(true);

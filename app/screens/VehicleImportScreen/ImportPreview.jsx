@@ -9,6 +9,7 @@ import { scrollBodyProps } from '../../components/ScrollBody.jsx';
 import { useAccess } from '../../hooks/useAccess.js';
 import { useEditRunner } from '../../hooks/useEditRunner.js';
 import { useEdits } from '../../hooks/useEdits.js';
+import { useExclusiveRunner } from '../../hooks/useExclusiveRunner.js';
 import PreviewHeader from './PreviewHeader.jsx';
 import PreviewRow from './PreviewRow.jsx';
 import { useImportPlan } from './useImportPlan.js';
@@ -18,6 +19,7 @@ const ImportPreview = ({ source, onChangeSource, onImported }) => {
   const { canEditVehicles } = useAccess();
   const { saveRecords, createId } = useEdits();
   const runEdit = useEditRunner();
+  const runExclusively = useExclusiveRunner();
   const plan = useImportPlan(source.table);
   const [isSaving, setIsSaving] = useState(false);
   const { records, counts, columnErrors } = plan;
@@ -26,13 +28,8 @@ const ImportPreview = ({ source, onChangeSource, onImported }) => {
   const importVehicles = async () => {
     setIsSaving(true);
     const vehicles = records.map((record) => ({ ...record, id: record.id ?? createId() }));
-    if (
-      await runEdit(
-        () => saveRecords('vehicles', vehicles),
-        t('vehicleImport.done', { count: vehicles.length }),
-      )
-    )
-      onImported();
+    const message = t('vehicleImport.done', { count: vehicles.length });
+    if (await runEdit(() => saveRecords('vehicles', vehicles), message)) onImported();
     else setIsSaving(false);
   };
 
@@ -51,7 +48,7 @@ const ImportPreview = ({ source, onChangeSource, onImported }) => {
         }
         isDisabled={records.length === 0}
         isBusy={isSaving}
-        onPress={importVehicles}
+        onPress={() => runExclusively(importVehicles)}
       />
     </>
   );

@@ -14,13 +14,23 @@ import Plate from '../../components/Plate.jsx';
 import Row from '../../components/Row.jsx';
 import { palette, spacing } from '../../constants/theme.js';
 import { vehicleClassIcons } from '../../constants/vehicleGlyphs.js';
-import { getCredentialWarnings } from '../../domain/credentialState.js';
+import { getCredentialKey, getCredentialWarnings } from '../../domain/credentialState.js';
 import { isDateInRange } from '../../domain/dates.js';
 import { useCredentialDescriber } from '../../hooks/useCredentialDescriber.js';
 import { useDays } from '../../hooks/useDays.js';
 import { useFormat } from '../../hooks/useFormat.js';
 
 const MAX_MARK_COUNT = 3;
+
+/** Returns one credential for each type that is valid on `date`. A renewal may overlap its predecessor. */
+const listValidCredentials = (credentials, date) => {
+  const validCredentials = credentials.filter(({ valid_from, valid_to }) =>
+    isDateInRange(date, valid_from, valid_to),
+  );
+  return [
+    ...new Map(validCredentials.map((credential) => [getCredentialKey(credential), credential])).values(),
+  ];
+};
 
 const CredentialMarks = ({ credentials }) => {
   const { t } = useTranslation();
@@ -52,9 +62,7 @@ const VehicleCard = ({ vehicle, credentials, isPending, isSelected, onPress, onL
   const describeCredential = useCredentialDescriber();
   const isSelectable = isSelected !== undefined;
   const [warning] = getCredentialWarnings(credentials, today);
-  const validCredentials = credentials.filter(({ valid_from, valid_to }) =>
-    isDateInRange(today, valid_from, valid_to),
-  );
+  const validCredentials = listValidCredentials(credentials, today);
   const details = formatVehicle(vehicle, { hasClass: true });
   const label = [
     vehicle.plate,
