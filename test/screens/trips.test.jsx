@@ -130,6 +130,20 @@ test('a trip that cannot be stored keeps its form open with the error', async ()
   expect(screen.getByLabelText('Trip name')).toHaveDisplayValue('Berlin delivery');
 });
 
+test('a refused trip is corrected in the form and saved under its id', async () => {
+  const { user, api, runtime } = await openTrips([]);
+  api.refuseWrites({ status: 400, code: 'invalid_request', field: 'stops' });
+  await act(() => runtime.editor.saveRecord('trips', buildTrip()));
+  await syncApp(runtime);
+  api.refuseWrites(null);
+  await pressButton(user, 'Review');
+  await pressButton(user, /^Fix/);
+  await submitCheck(user);
+  await confirmSave(user, 'Save trip');
+  await waitForServerTrips(api, [{ id: 'trip-1', name: 'Berlin delivery' }]);
+  expect(screen.queryByText('1 change was not saved')).toBeNull();
+});
+
 test('a deleted trip leaves the list', async () => {
   const { user } = await openTrips([buildTrip()]);
   await chooseFromMenu(user, 'Delete');

@@ -19,7 +19,10 @@ export const useActiveStopScroll = ({ control, activeIndex, scrollViewRef }) => 
   };
   const handleKeyboardShow = useEffectEvent(scrollToActiveStop);
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShow());
+    // A frame later than ScrollBody's own scroll, which reveals the field but not its suggestions.
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      requestAnimationFrame(() => handleKeyboardShow()),
+    );
     return () => subscription.remove();
   }, []);
 
