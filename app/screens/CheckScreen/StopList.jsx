@@ -37,7 +37,7 @@ const StopList = ({ control, stopFields, recentPlaces, scrollViewRef }) => {
 
   return (
     <View onLayout={handleListLayout}>
-      <Row isSpread style={styles.header}>
+      <Row isSpread canWrap style={styles.header}>
         <AppText variant="label">{t('check.form.stops')}</AppText>
         <AppText variant="small">
           {t('check.form.stopCount', { current: fields.length, max: MAX_STOP_COUNT })}

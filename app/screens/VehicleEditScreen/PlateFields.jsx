@@ -69,8 +69,8 @@ const PlateFields = ({ control, rules, isAutoFocused }) => {
 };
 
 const styles = StyleSheet.create({
-  country: { minWidth: 92 },
-  plate: { flex: 1 },
+  country: { flex: 1, minWidth: 92 },
+  plate: { flex: 3 },
   plateText: { fontFamily: fontFamilies.semiBold, letterSpacing: 0.4 },
 });
 

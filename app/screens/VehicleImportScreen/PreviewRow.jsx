@@ -32,7 +32,7 @@ const PreviewRow = ({ row }) => {
   return (
     <Card accessible style={styles.card}>
       <Row gap={spacing.sm} isSpread canWrap>
-        <Row gap={spacing.sm}>
+        <Row gap={spacing.sm} canWrap>
           {plate && <Plate vehicle={vehicle ?? { plate }} isCompact />}
           <AppText variant="caption">{t('vehicleImport.rowNumber', { number: row.number })}</AppText>
         </Row>
