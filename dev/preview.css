@@ -12,3 +12,10 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* On a phone, text in a row shrinks only when its style says so, and then also below its longest word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}

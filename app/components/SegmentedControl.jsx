@@ -4,8 +4,11 @@ import { COMPACT_FONT_SCALE, MIN_TOUCH_TARGET, palette, shadows, spacing } from 
 import AppText from './AppText.jsx';
 import Touchable from './Touchable.jsx';
 
-/** `options` is a list of `{ value, title, detail? }`. `label` names the whole group. */
-const SegmentedControl = ({ label, options, value, onChange, style }) => {
+/**
+ * `options` is a list of `{ value, title, detail? }`. `label` names the whole group. Set `isInline` beside
+ * other controls in a row: on a phone, growing segments would stretch it to the row's whole width.
+ */
+const SegmentedControl = ({ label, options, value, onChange, isInline = false, style }) => {
   const selectOption = (option) => {
     Haptics.selectionAsync();
     onChange(option.value);
@@ -27,7 +30,7 @@ const SegmentedControl = ({ label, options, value, onChange, style }) => {
             aria-checked={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => selectOption(option)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, !isInline && styles.growing, isSelected && styles.selected]}
           >
             <AppText weight={isSelected ? 'semiBold' : 'medium'} {...textProps}>
               {option.title}
@@ -49,13 +52,13 @@ const styles = StyleSheet.create({
     backgroundColor: palette.track,
   },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: 20,
   },
+  growing: { flexGrow: 1 },
   selected: { backgroundColor: palette.surface, ...shadows.raised },
 });
 

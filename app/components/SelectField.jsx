@@ -35,11 +35,11 @@ const SelectField = ({
   return (
     <FieldFrame label={label} error={error} hint={hint} style={style}>
       <View>
-        <View aria-hidden style={[fieldBoxStyles.box, Boolean(error) && fieldBoxStyles.invalid]}>
+        <View aria-hidden style={[fieldBoxStyles.box, styles.box, Boolean(error) && fieldBoxStyles.invalid]}>
           <AppText
             numberOfLines={1}
             color={selectedOption ? palette.text : palette.textMuted}
-            style={fieldBoxStyles.value}
+            style={styles.value}
           >
             {displayText ?? selectedOption?.title ?? placeholderText}
           </AppText>
@@ -66,6 +66,12 @@ const SelectField = ({
     </FieldFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  box: { justifyContent: 'space-between' },
+  // On a phone, a growing text would stretch a field without a width over the field beside it.
+  value: { flexShrink: 1 },
+});
 
 // The picker's own input is invisible and covers the box, so that the box looks the same on every platform.
 // TalkBack skips a view whose opacity is 0.

@@ -26,6 +26,7 @@ const TopControls = ({ date, onDateChange, zoneTypes, onZoneTypesChange, onOpenL
       options={dayOptions}
       value={date}
       onChange={onDateChange}
+      isInline
       style={styles.daySwitch}
     />
   );
