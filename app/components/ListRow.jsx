@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { palette, spacing, tones } from '../constants/theme.js';
+import { useHasLargeText } from '../hooks/useHasLargeText.js';
 import AppText from './AppText.jsx';
 import Column from './Column.jsx';
 import Icon from './Icon.jsx';
@@ -24,6 +25,7 @@ const ListRow = ({
   children,
   ...touchableProps
 }) => {
+  const isValueBelow = useHasLargeText();
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} size={36} /> : leading}
@@ -32,9 +34,10 @@ const ListRow = ({
           {title}
         </AppText>
         {Boolean(subtitle) && <AppText variant="small">{subtitle}</AppText>}
+        {Boolean(value) && isValueBelow && <AppText color={palette.textSecondary}>{value}</AppText>}
         {children}
       </Column>
-      {Boolean(value) && (
+      {Boolean(value) && !isValueBelow && (
         <AppText color={palette.textSecondary} align="right" style={styles.value}>
           {value}
         </AppText>

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { palette, radii, spacing } from '../constants/theme.js';
+import { COMPACT_FONT_SCALE, palette, radii, spacing } from '../constants/theme.js';
 import { BottomInsetContext } from '../context/BottomInsetContext.jsx';
 import AppText from './AppText.jsx';
 import IconButton from './IconButton.jsx';
@@ -30,7 +30,12 @@ const ModalSheet = ({ title, onClose, hasOwnList = false, children }) => {
     <Overlay label={title} onClose={onClose} style={styles.overlay}>
       <Animated.View style={[styles.sheet, { marginTop, transform: [{ translateY }] }]}>
         <Row style={styles.header}>
-          <AppText variant="title" role="heading" style={styles.title}>
+          <AppText
+            variant="title"
+            role="heading"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />

@@ -9,7 +9,8 @@ import ScreenHeader from './ScreenHeader.jsx';
  * Without a footer the body reaches under the home bar, so it must be a `ScrollBody` or use `scrollBodyProps`.
  * @param {boolean} [props.hasMenu] A drawer screen, with the menu button and a large title, in place of Back.
  * @param {*} [props.actions] `IconButton`s at the end of the bar.
- * @param {*} [props.accessory] A short text or badge beside the title. `actions` displace it on a compact screen.
+ * @param {*} [props.accessory] A short text or badge beside the title. A compact screen omits it beside
+ *   `actions` or with large text.
  * @param {*} [props.headerContent] A search field or chips under the title.
  * @param {boolean} [props.isWhite] A white body, for forms, in place of the grey page under cards.
  */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_TARGET, palette, spacing } from '../constants/theme.js';
+import { useHasLargeText } from '../hooks/useHasLargeText.js';
 import { useIsCompactScreen } from '../hooks/useIsCompactScreen.js';
 import AppText from './AppText.jsx';
 import IconButton from './IconButton.jsx';
@@ -15,7 +16,9 @@ const ScreenHeader = ({ title, hasMenu, actions, accessory, children }) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactScreen();
+  const hasLargeText = useHasLargeText();
   const hasLargeTitle = hasMenu && !isCompact;
+  const hasBarAccessory = Boolean(accessory) && !hasLargeTitle && !hasLargeText;
   const openMenu = () => {
     // The drawer closes the keyboard only when it is dragged open.
     Keyboard.dismiss();
@@ -58,7 +61,7 @@ const ScreenHeader = ({ title, hasMenu, actions, accessory, children }) => {
           </AppText>
         )}
         <Row gap={0} style={styles.actions}>
-          {actions ?? (!hasLargeTitle && accessory && <View style={styles.barAccessory}>{accessory}</View>)}
+          {actions ?? (hasBarAccessory && <View style={styles.barAccessory}>{accessory}</View>)}
         </Row>
       </Row>
       {hasLargeTitle && (

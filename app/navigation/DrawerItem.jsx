@@ -4,6 +4,7 @@ import AppText from '../components/AppText.jsx';
 import Badge from '../components/Badge.jsx';
 import CountBadge from '../components/CountBadge.jsx';
 import Icon from '../components/Icon.jsx';
+import Row from '../components/Row.jsx';
 import Touchable from '../components/Touchable.jsx';
 import { MIN_TOUCH_TARGET, palette, radii, spacing } from '../constants/theme.js';
 
@@ -27,11 +28,13 @@ const DrawerItem = ({ title, icon, isActive, requiredTier, unreadCount = 0, onPr
       style={[styles.item, isActive && styles.active]}
     >
       <Icon name={icon} size={23} color={isActive ? palette.accent : palette.textSecondary} />
-      <AppText weight={isActive ? 'semiBold' : 'medium'} color={color} style={styles.title}>
-        {title}
-      </AppText>
-      {requiredTier && <Badge icon="lock-closed" text={tierName} />}
-      {unreadCount > 0 && <CountBadge count={unreadCount} />}
+      <Row gap={spacing.sm} isSpread canWrap style={styles.content}>
+        <AppText weight={isActive ? 'semiBold' : 'medium'} color={color}>
+          {title}
+        </AppText>
+        {requiredTier && <Badge icon="lock-closed" text={tierName} />}
+        {unreadCount > 0 && <CountBadge count={unreadCount} />}
+      </Row>
     </Touchable>
   );
 };
@@ -47,7 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   active: { backgroundColor: palette.accentTint },
-  title: { flex: 1 },
+  content: { flex: 1, paddingVertical: spacing.xs },
 });
 
 export default DrawerItem;

@@ -33,7 +33,7 @@ const OpenedLink = ({ code, onRequestLink }) => {
   if (isVerifying) {
     return (
       <EmptyState icon="link" title={t('auth.magic.verifying')}>
-        <ActivityIndicator color={palette.accent} aria-label={t('common.loading')} />
+        <ActivityIndicator color={palette.accent} />
       </EmptyState>
     );
   }
