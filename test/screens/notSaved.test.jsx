@@ -79,3 +79,14 @@ test('Discard all empties the list after a confirmation', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Everything is saved' })).toBeOnTheScreen();
 });
+
+test('a trip whose vehicle is gone leads to the trip’s form', async () => {
+  const { press } = await renderRefusedEdits({
+    error: { status: 404, code: 'not_found', field: 'vehicle_id' },
+    edits: [['saveRecord', 'trips', buildTrip()]],
+  });
+
+  await press(/^Fix.*Berlin delivery/);
+
+  expect(await screen.findByRole('heading', { name: 'Edit trip' })).toBeOnTheScreen();
+});

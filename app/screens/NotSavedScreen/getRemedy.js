@@ -20,7 +20,10 @@ export const getRemedy = (edit, refusedEdits) => {
     const remedy = vehicleEdit ? getRemedy(vehicleEdit, refusedEdits) : null;
     return remedy?.name === 'fix' ? { ...remedy, name: 'fixVehicle' } : remedy;
   }
-  if (action !== 'put' || !FIELD_ERROR_CODES.includes(error.code)) return null;
+  const isVehicleMissing =
+    collection === 'trips' && error.code === 'not_found' && error.field === 'vehicle_id';
+  if (action !== 'put' || !(isVehicleMissing || FIELD_ERROR_CODES.includes(error.code))) return null;
+  if (collection === 'trips') return { name: 'fix', route: ['Check', { draft: record }] };
   if (collection === 'vehicles') {
     return { name: 'fix', route: ['VehicleEdit', { draft: record, focusField: error.field }] };
   }
