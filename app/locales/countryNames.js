@@ -12,6 +12,10 @@ import ro from 'i18n-iso-countries/langs/ro.json';
 // Hermes has no Intl.DisplayNames.
 [cs, de, en, es, fr, it, nl, pl, ro].forEach((localeData) => countries.registerLocale(localeData));
 
-/** Returns the name of the ISO 3166-1 alpha-2 `countryCode` in `language`. */
+/**
+ * Returns the name of the ISO 3166-1 alpha-2 `countryCode` in `language`. The library's Dutch `official`
+ * names are the formal ones, such as "Franse Republiek".
+ */
 export const getCountryName = (countryCode, language) =>
-  countries.getName(countryCode, language) ?? countryCode;
+  countries.getName(countryCode, language, { select: language === 'nl' ? 'alias' : 'official' }) ??
+  countryCode;

@@ -27,6 +27,10 @@ test('tomorrow is named together with its date', () => {
   expect(getFormat().formatRelativeDay('2027-01-12')).toMatch(/^Tomorrow, Tue,? 12 Jan$/);
 });
 
+test('a country has its everyday name in Dutch', () => {
+  expect(getFormat({ language: 'nl' }).formatCountry('FR')).toBe('Frankrijk');
+});
+
 test('a country is named in the language', () => {
   expect(getFormat({ language: 'de' }).formatCountry('AT')).toBe('Österreich');
 });
