@@ -26,6 +26,8 @@ test.each([
   ['several tracks', buildTrack(1, 2) + buildTrack(3)],
   ['a route', `<rte>${buildPoints('rtept', 1, 2, 3)}</rte>`],
   ['a track beside a route', `<rte>${buildPoints('rtept', 7, 8)}</rte>${buildTrack(1, 2, 3)}`],
+  ['a route beside a short log', `<rte>${buildPoints('rtept', 1, 2, 3)}</rte>${buildTrack(1, 1.1)}`],
+  ['a name in an unknown element', `<constructor><name>Depot</name></constructor>${buildTrack(1, 2, 3)}`],
   ['a track beside waypoints', buildPoints('wpt', 9) + buildTrack(1, 2, 3)],
   [
     "Garmin's road points",
