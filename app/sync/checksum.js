@@ -1,6 +1,8 @@
 const BYTES_PER_WORD = 4;
 const PADDING = ' '.repeat(BYTES_PER_WORD - 1);
 
+const addWord = (checksum, word) => ((checksum << 5) | (checksum >>> 27)) ^ word;
+
 /**
  * Rotates and XORs the 32-bit words of `text`, so a change within one word always changes the result.
  * The whole cache is verified at launch, where a byte-wise CRC would cost several times as much.
@@ -8,12 +10,7 @@ const PADDING = ' '.repeat(BYTES_PER_WORD - 1);
 const getChecksum = (text) => {
   const bytes = new TextEncoder().encode(text + PADDING);
   const wordCount = Math.floor(bytes.length / BYTES_PER_WORD);
-  const words = new Int32Array(bytes.buffer, 0, wordCount);
-  let checksum = wordCount;
-  for (let index = 0; index < wordCount; index++) {
-    checksum = ((checksum << 5) | (checksum >>> 27)) ^ words[index];
-  }
-  return checksum;
+  return new Int32Array(bytes.buffer, 0, wordCount).reduce(addWord, wordCount);
 };
 
 /** Prefixes a JSON text with its checksum: a record with one wrong digit would still parse. */

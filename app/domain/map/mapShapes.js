@@ -28,7 +28,7 @@ const getPolygons = (scene, level, viewBounds) => {
   for (const entry of scene.entries) {
     if (entry.shape.baseSize < minBaseSize) break;
     if (!doBoundsIntersect(entry.shape.bounds, viewBounds)) continue;
-    for (const rings of entry.shape.getParts()) {
+    for (const rings of entry.shape.parts) {
       if (isRingVisible(rings[0], level, viewBounds))
         polygons.push(createPolygon(entry, rings, level, viewBounds));
     }

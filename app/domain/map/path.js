@@ -1,8 +1,8 @@
 import simplify from 'simplify-js';
 
-import { getBounds } from '../geometry/bounds.js';
+import { getBounds, getRingBounds } from '../geometry/bounds.js';
 import { getLongitudeScale } from '../geometry/distance.js';
-import { doBoundsIntersect, getBaseSize, mergeBounds } from './bounds.js';
+import { doBoundsIntersect, getBaseSize } from './bounds.js';
 import { getWorldSize } from './projection.js';
 
 const CHUNK_EDGE_COUNT = 128;
@@ -11,21 +11,26 @@ const TOLERANCE_DP = 0.7;
 
 let pathCount = 0;
 
-/**
- * Splits a ring or line into chunks with their own bounds, so that a frame simplifies only the chunks
- * in view. Consecutive chunks share their end position.
- * @param {number[][]} positions `[lng, lat]` pairs.
- */
-export const createPath = (positions) => {
+/** Consecutive chunks share their end position. */
+const createChunks = (positions) => {
   const chunks = [];
   for (let start = 0; start < positions.length - 1; start += CHUNK_EDGE_COUNT) {
     const chunkPositions = positions.slice(start, start + CHUNK_EDGE_COUNT + 1);
     const bounds = getBounds(chunkPositions);
     chunks.push({ positions: chunkPositions, bounds, baseSize: getBaseSize(bounds), positionsByLevel: [] });
   }
-  const bounds = mergeBounds(chunks.map((chunk) => chunk.bounds));
+  return chunks;
+};
+
+/**
+ * Prepares a ring or line for drawing. When it is first drawn, it is split into chunks with their own
+ * bounds, so that a frame simplifies only the chunks in view.
+ * @param {number[][]} positions `[lng, lat]` pairs.
+ */
+export const createPath = (positions) => {
+  const bounds = getRingBounds(positions);
   pathCount += 1;
-  return { id: pathCount, chunks, bounds, baseSize: getBaseSize(bounds), lastResult: null };
+  return { id: pathCount, positions, bounds, baseSize: getBaseSize(bounds), chunks: null, lastResult: null };
 };
 
 const getEndPositions = ({ positions }) => [positions[0], positions[positions.length - 1]];
@@ -68,6 +73,7 @@ const simplifyChunk = (chunk, level) => {
  * @returns {{ version: string, positions: number[][] }} `version` identifies this list of positions.
  */
 export const simplifyPath = (path, level, viewBounds) => {
+  path.chunks ??= createChunks(path.positions);
   const visibilities = path.chunks.map((chunk) => Number(doBoundsIntersect(chunk.bounds, viewBounds)));
   const version = `${path.id}-${level}-${visibilities.join('')}`;
   if (path.lastResult?.version === version) return path.lastResult;
