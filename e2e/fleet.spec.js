@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { createAccount, createCredential, createWatchedZone, getZoneId } from '../dev/seed/index.mjs';
 import { expect, test } from './support/fixtures.js';
-import { listStoredVehicles, openVehicles, pickFile, pressButton } from './support/fleetSteps.js';
+import { listStoredVehicles, openVehicles, pickFile } from './support/fleetSteps.js';
+import { pressButton } from './support/screenSteps.js';
 
 const readFixture = (name) => readFile(new URL(`../test/fixtures/fleets/${name}`, import.meta.url));
 

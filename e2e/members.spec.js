@@ -7,7 +7,7 @@ import {
   pressDialogButton,
 } from './support/accountSteps.js';
 import { expect, test } from './support/fixtures.js';
-import { pressButton } from './support/fleetSteps.js';
+import { pressButton } from './support/screenSteps.js';
 
 /** Returns everything in the preview's IndexedDB store, which stands in for AsyncStorage, as text. */
 const readDeviceStorage = async (page) =>

@@ -3,7 +3,8 @@ import { createAccount, createVehicle } from '../dev/seed/index.mjs';
 import { buildVehicle } from '../server/test/support/builders.js';
 import { fillField, getHeading, pressDialogButton, queueEdit } from './support/accountSteps.js';
 import { expect, test } from './support/fixtures.js';
-import { listStoredVehicles, openVehicles, pressButton } from './support/fleetSteps.js';
+import { listStoredVehicles, openVehicles } from './support/fleetSteps.js';
+import { pressButton } from './support/screenSteps.js';
 
 /** Adds TR-4471 offline while a colleague stores the same plate, then opens the refusal. */
 async function openRefusedVehicle({ app, page, server }) {

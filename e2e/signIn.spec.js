@@ -8,7 +8,8 @@ import {
   signIn,
 } from './support/accountSteps.js';
 import { expect, test } from './support/fixtures.js';
-import { listStoredVehicles, pressButton } from './support/fleetSteps.js';
+import { listStoredVehicles } from './support/fleetSteps.js';
+import { pressButton } from './support/screenSteps.js';
 
 test('without a contract, signing in leads to Contract and no link reaches the map', async ({
   app,

@@ -1,6 +1,7 @@
 import { createAccount, createCredential, createTrip } from '../dev/seed/index.mjs';
 import { expect, test } from './support/fixtures.js';
-import { listStoredVehicles, openVehicles, pressButton } from './support/fleetSteps.js';
+import { listStoredVehicles, openVehicles } from './support/fleetSteps.js';
+import { pressButton } from './support/screenSteps.js';
 
 async function addTruck(page, plate) {
   await pressButton(page, 'Add vehicle');

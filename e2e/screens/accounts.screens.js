@@ -2,7 +2,7 @@ import { createAccount } from '../../dev/seed/index.mjs';
 import { fillField, getHeading, signIn } from '../support/accountSteps.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
-import { pressButton } from '../support/fleetSteps.js';
+import { pressButton } from '../support/screenSteps.js';
 
 // What a 320x568 phone leaves above its keyboard.
 const KEYBOARD_VIEWPORT = { width: 320, height: 308 };

@@ -1,7 +1,7 @@
 import { createAccount } from '../../dev/seed/index.mjs';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
-import { pressButton } from '../support/fleetSteps.js';
+import { pressButton } from '../support/screenSteps.js';
 
 const scrollToHeading = (page, name) => () =>
   page.getByRole('heading', { name }).evaluate((node) => node.scrollIntoView());

@@ -5,7 +5,7 @@ import { buildVehicle } from '../../server/test/support/builders.js';
 import { createInviteCode, queueEdit } from '../support/accountSteps.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
-import { pressButton } from '../support/fleetSteps.js';
+import { pressButton } from '../support/screenSteps.js';
 
 test('members', async ({ app, page, server: { pool } }) => {
   const manager = await createAccount({ pool });

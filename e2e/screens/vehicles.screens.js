@@ -1,7 +1,8 @@
 import { createAccount, createCredential, getLocalDate, getZoneId } from '../../dev/seed/index.mjs';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
-import { openVehicles, pickFile, pressButton } from '../support/fleetSteps.js';
+import { openVehicles, pickFile } from '../support/fleetSteps.js';
+import { pressButton } from '../support/screenSteps.js';
 
 const MESSY_LIST = `Kennzeichen;Standort;Fahrzeugart;Schadstoffklasse;Kraftstoff;zGG;Erstzulassung
 TR 4471;Nord;SZM;EURO V;Diesel;40.000;01/03/2012

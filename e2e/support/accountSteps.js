@@ -1,4 +1,4 @@
-import { pressButton } from './fleetSteps.js';
+import { pressButton } from './screenSteps.js';
 import { expect } from './fixtures.js';
 
 const CODE_PATTERN = /\b\w{4}-\w{4}-\w{4}\b/;

@@ -1,5 +1,4 @@
-/** Presses the visible button with exactly this `name`. Screens below the top one are hidden. */
-export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from './screenSteps.js';
 
 /** Answers the import screen's file picker with a file of `buffer`. */
 export async function pickFile(page, buffer) {

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildContract, buildNotice, buildTrip, buildVehicle, buildZone } from '../support/builders.js';
-import { enterStop, pressButton, submitCheck } from '../support/checkSteps.js';
+import { enterStop, submitCheck } from '../support/checkSteps.js';
+import { pressButton } from '../support/screenSteps.js';
 import { createFakeNotifications } from '../support/fakeNotifications.js';
 import { openSection, renderApp, syncApp } from '../support/renderApp.jsx';
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildNotice, buildTrip, buildVehicle, buildZone } from '../support/builders.js';
-import { pressButton } from '../support/checkSteps.js';
+import { pressButton } from '../support/screenSteps.js';
 import { renderApp, syncApp } from '../support/renderApp.jsx';
 
 const EMPTY_TITLE = 'No restrictions announced for tomorrow in your watched zones';

@@ -1,14 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildVehicle, buildZone } from '../support/builders.js';
-import { enterStop, pressButton, submitCheck } from '../support/checkSteps.js';
+import { enterStop, submitCheck } from '../support/checkSteps.js';
+import { pressButton, renderSection } from '../support/screenSteps.js';
 import { buildGpx, buildLine } from '../support/gpxBuilder.js';
-import { openSection, renderApp } from '../support/renderApp.jsx';
 
-const openCheck = async (services, vehicles = [buildVehicle()]) => {
+const openCheck = (services, vehicles = [buildVehicle()]) => {
   const records = { zones: [buildZone({ name: 'Berlin Umweltzone' })], vehicles };
-  const app = await renderApp({ records, services });
-  await openSection(app.user, 'Check destination');
-  return app;
+  return renderSection('Check destination', { records, services });
 };
 const createFiles = (text) => ({ pickTextFile: async () => ({ name: 'Ring road.gpx', text }) });
 const getStopText = (number) => screen.getByLabelText(`Stop ${number}`).props.value;

@@ -8,7 +8,7 @@ import {
   buildZone,
 } from '../support/builders.js';
 import { syncApp } from '../support/renderApp.jsx';
-import { renderSection } from '../support/vehicleSteps.js';
+import { renderSection } from '../support/screenSteps.js';
 
 const buildFleet = (vehicleCount) =>
   Array.from({ length: vehicleCount }, (_, index) =>

@@ -5,7 +5,7 @@ import { getRequestBodies, pressDialogButton } from '../support/accountSteps.js'
 import { buildContract } from '../support/builders.js';
 import { buildErrorResponse } from '../support/fakeApi.js';
 import { syncApp } from '../support/renderApp.jsx';
-import { fillField, renderSection } from '../support/vehicleSteps.js';
+import { fillField, renderSection } from '../support/screenSteps.js';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

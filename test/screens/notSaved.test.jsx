@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { pressDialogButton } from '../support/accountSteps.js';
 import { buildCredential, buildTrip, buildVehicle, buildZone } from '../support/builders.js';
 import { syncApp } from '../support/renderApp.jsx';
-import { renderSection } from '../support/vehicleSteps.js';
+import { renderSection } from '../support/screenSteps.js';
 
 /** Opens Not saved after the server has refused `edits`, each `[editor method, collection, record or id]`. */
 async function renderRefusedEdits({ error, edits, records }) {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { renderSection } from '../support/vehicleSteps.js';
+import { renderSection } from '../support/screenSteps.js';
 
 const queryHeading = (name) => screen.queryByRole('heading', { name });
 

@@ -5,7 +5,7 @@ import { pressDialogButton } from '../support/accountSteps.js';
 import { buildContract, buildVehicle, buildZone } from '../support/builders.js';
 import { buildErrorResponse, createFakeApi } from '../support/fakeApi.js';
 import { renderApp } from '../support/renderApp.jsx';
-import { renderSection } from '../support/vehicleSteps.js';
+import { renderSection } from '../support/screenSteps.js';
 
 const expectStoredSettings = (api, fields) =>
   waitFor(() => expect(api.getRecords('settings')).toMatchObject([fields]));

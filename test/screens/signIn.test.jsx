@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { getRequestBodies } from '../support/accountSteps.js';
 import { buildErrorResponse, createFakeApi } from '../support/fakeApi.js';
 import { renderApp } from '../support/renderApp.jsx';
-import { fillField } from '../support/vehicleSteps.js';
+import { fillField } from '../support/screenSteps.js';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 

@@ -9,8 +9,9 @@ import {
   buildVehicle,
   buildZone,
 } from '../support/builders.js';
-import { enterStop, pressButton, submitCheck } from '../support/checkSteps.js';
-import { openSection, renderApp, syncApp } from '../support/renderApp.jsx';
+import { enterStop, submitCheck } from '../support/checkSteps.js';
+import { pressButton, renderSection } from '../support/screenSteps.js';
+import { syncApp } from '../support/renderApp.jsx';
 
 const content = {
   zones: [buildZone()],
@@ -18,11 +19,8 @@ const content = {
   vehicles: [buildVehicle({ euro_standard: 5 }), buildVehicle({ id: 'vehicle-2', plate: 'TR-9000' })],
 };
 
-const openTrips = async (trips, { records, ...options } = {}) => {
-  const app = await renderApp({ ...options, records: { ...content, trips, ...records } });
-  await openSection(app.user, 'Trips');
-  return app;
-};
+const openTrips = (trips, { records, ...options } = {}) =>
+  renderSection('Trips', { ...options, records: { ...content, trips, ...records } });
 const chooseFromMenu = async (user, actionName) => {
   await pressButton(user, 'Options for Berlin delivery');
   await pressButton(user, actionName);
@@ -73,7 +71,7 @@ test('an edit survives the deletion of its trip on another device, and restores 
   await submitCheck(user);
   await confirmSave(user, 'Save trip');
   await waitForServerTrips(api, [{ id: 'trip-1', stops: [{ order: 0 }, { lat: 48.1 }] }]);
-  expect(screen.getByText('1 saved')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Options for Berlin delivery')).toBeOnTheScreen();
 });
 
 test('a trip without a vehicle asks for one', async () => {

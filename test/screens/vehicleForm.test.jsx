@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildVehicle } from '../support/builders.js';
 import { syncApp } from '../support/renderApp.jsx';
-import { fillField, renderSection, selectOption } from '../support/vehicleSteps.js';
+import { fillField, renderSection, selectOption } from '../support/screenSteps.js';
 
 async function openNewVehicleForm() {
   const app = await renderSection('Vehicles');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { FileError } from '../../app/domain/fileError.js';
 import { buildContract } from '../support/builders.js';
 import { syncApp } from '../support/renderApp.jsx';
-import { fillField, renderSection, selectOption } from '../support/vehicleSteps.js';
+import { fillField, renderSection, selectOption } from '../support/screenSteps.js';
 
 const HEADER = 'Plate\tClass\tEuro\tFuel\tGross weight';
 

@@ -8,7 +8,7 @@ import {
   buildZone,
 } from '../support/builders.js';
 import { syncApp } from '../support/renderApp.jsx';
-import { fillField, renderSection } from '../support/vehicleSteps.js';
+import { fillField, renderSection } from '../support/screenSteps.js';
 
 const truck = buildVehicle();
 const van = buildVehicle({ id: 'vehicle-2', plate: 'GÖ-AB-123', class: 'van' });

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-
-export const pressButton = async (user, name) => user.press(await screen.findByRole('button', { name }));
+import { pressButton } from './screenSteps.js';
 
 /** Pastes `text` into a stop field, which is added unless it is the first. */
 export async function enterStop(user, number, text) {

@@ -2,12 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { openSection, renderApp } from './renderApp.jsx';
 
+export const pressButton = async (user, name) => user.press(await screen.findByRole('button', { name }));
+
 /** Renders the app on `section`. `press` takes a button's name. */
 export async function renderSection(section, options) {
   const app = await renderApp(options);
   await openSection(app.user, section);
-  const press = async (name) => app.user.press(await screen.findByRole('button', { name }));
-  return { ...app, press };
+  return { ...app, press: (name) => pressButton(app.user, name) };
 }
 
 /** Chooses the option whose text starts with `title` in the platform's picker of the field with `label`. */
