@@ -2,7 +2,7 @@ import axios from 'axios';
 
 import { ApiError } from './ApiError.js';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** A captive portal or proxy answers with any status, but never with the API's error body. */
 const toApiError = ({ code, response }) => {

@@ -1,7 +1,6 @@
 import { addDays, getDaysBetween, isDateInRange } from './dates.js';
 
-export const CREDENTIAL_KINDS = ['badge', 'vignette', 'registration'];
-export const EXPIRY_WARNING_DAYS = 30;
+const EXPIRY_WARNING_DAYS = 30;
 
 /** The states that need the user's attention, most urgent first. */
 const WARNING_STATES = ['expired', 'expiring', 'not_yet_valid'];

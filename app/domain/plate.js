@@ -1,3 +1,6 @@
+import { compareText } from './compareText.js';
+import { removeAccents } from './textSearch.js';
+
 // Upper-case Greek and Cyrillic letters, and at the same index the Latin letter of the same shape.
 const HOMOGLYPHS = 'ΑΒΕΖΗΙΚΜΝΟΡΤΥΧ' + 'АВЕКМНОРСТУХІЈЅ';
 const LATIN_LETTERS = 'ABEZHIKMNOPTYX' + 'ABEKMHOPCTYXIJS';
@@ -26,10 +29,7 @@ export const normalizePlate = (text) =>
 /** Whether a normalised plate has 2 to 12 letters, digits and hyphens. */
 export const isValidPlate = (plate) => VALID_PLATE_PATTERN.test(plate);
 
-const toSearchKey = (text) =>
-  normalizePlate(text)
-    .normalize('NFD')
-    .replace(/-|[\u0300-\u036F]/g, '');
+const toSearchKey = (text) => removeAccents(normalizePlate(text)).replace(/-/g, '');
 
 /** Returns the vehicles whose plate contains `query`, ignoring case, accents and separators. */
 export const filterVehiclesByPlate = (vehicles, query) => {
@@ -37,12 +37,12 @@ export const filterVehiclesByPlate = (vehicles, query) => {
   return queryKey ? vehicles.filter(({ plate }) => toSearchKey(plate).includes(queryKey)) : vehicles;
 };
 
-// Padding makes TR-9 sort before TR-10. Intl.Collator is too slow on Hermes for hundreds of plates.
+// Padding makes TR-9 sort before TR-10.
 const toSortKey = (plate) => plate.normalize('NFD').replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 
 /** Returns a copy of `vehicles` in the natural order of their plates. */
 export const sortVehiclesByPlate = (vehicles) =>
   vehicles
     .map((vehicle) => ({ vehicle, sortKey: toSortKey(vehicle.plate) }))
-    .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey))
+    .sort((first, second) => compareText(first.sortKey, second.sortKey))
     .map(({ vehicle }) => vehicle);

@@ -1,11 +1,11 @@
 const FOLDED_LETTERS = { ß: 'ss', ø: 'o', æ: 'ae', œ: 'oe', ł: 'l', đ: 'd' };
 
+/** Removes combining marks: `Köln` becomes `Koln`. */
+export const removeAccents = (text) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+
 /** Lower-cases and strips accents. `oe` folds like `ö`, so that `Koeln`, `Koln` and `Köln` are equal. */
 export const splitIntoWords = (text) =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+  removeAccents(text.toLowerCase())
     .replace(/[ßøæœłđ]/g, (letter) => FOLDED_LETTERS[letter])
     .replace(/([aou])e/g, '$1')
     .split(/[^\p{L}\p{N}]+/u)

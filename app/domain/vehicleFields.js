@@ -8,7 +8,7 @@ export const VEHICLE_CLASSES = ['truck', 'bus', 'coach', 'van', 'car'];
 export const FUELS = ['diesel', 'petrol', 'electric', 'hybrid', 'gas', 'hydrogen'];
 export const ENGINE_FUELS = ['diesel', 'petrol'];
 export const EURO_STANDARDS = [0, 1, 2, 3, 4, 5, 6, 7];
-export const MIN_REGISTRATION_DATE = '1900-01-01';
+const MIN_REGISTRATION_DATE = '1900-01-01';
 
 /** The fields that a user edits, in the order of the export's columns. */
 export const VEHICLE_FIELDS = [

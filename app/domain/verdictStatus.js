@@ -15,12 +15,5 @@ export const compareVerdicts = (first, second) =>
   RANK_BY_STATUS[first.status] - RANK_BY_STATUS[second.status] ||
   second.warnings.length - first.warnings.length;
 
-/** Returns the worst of `verdicts`, or null for an empty list: no verdict is not "allowed". */
-export const getWorstVerdict = (verdicts) =>
-  verdicts.reduce(
-    (worst, verdict) => (worst && compareVerdicts(worst, verdict) <= 0 ? worst : verdict),
-    null,
-  );
-
 /** Only `allowed` counts as "may enter": an exemption has conditions that the app cannot check. */
 export const canEnter = (verdict) => verdict.status === 'allowed';

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import { expandBounds, getBounds, getRingBounds } from './geometry/bounds.js';
-import { toPosition } from './geometry/distance.js';
+import { toPoint, toPosition } from './geometry/distance.js';
 import { IndexedPolygon } from './geometry/IndexedPolygon.js';
 
 /** A line is searched in chunks, so that one bounding box test rejects many segments. */
@@ -103,10 +103,9 @@ export const createZoneIndex = (zones) => {
     const enclosedParts = zone.geometry.coordinates
       .flatMap((rings) => searchParts(...getRingBounds(rings[0])))
       .filter((part) => filterZone(part.zone))
-      .filter(({ polygon }) => {
-        const [lng, lat] = polygon.rings[0][0];
-        return findZonesAtPoint({ lat, lng }).some(({ id }) => id === zone.id);
-      });
+      .filter(({ polygon }) =>
+        findZonesAtPoint(toPoint(polygon.rings[0][0])).some(({ id }) => id === zone.id),
+      );
     return getUniqueZones([...contacts, ...enclosedParts]);
   };
 

@@ -17,7 +17,7 @@ import { isStillRelevant } from './relevance.js';
  */
 
 /** One notification a day, and iOS keeps at most 64 pending. */
-export const PLANNED_DAY_COUNT = 60;
+const PLANNED_DAY_COUNT = 60;
 
 /** iOS refuses a trigger time that has passed by the time it is scheduled. */
 export const MIN_LEAD_TIME_MS = 2_000;

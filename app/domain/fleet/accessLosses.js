@@ -62,8 +62,12 @@ const getRuleLosses = (vehicles, zoneRecords, today) => {
     const getLevel = createLevelEvaluator(zoneRecords, upcomingRulesByDate.get(date), date);
     const losses = { [EXCLUDED]: [], [UNCERTAIN]: [] };
     vehicles.forEach((vehicle, index) => {
-      const level = levels[index] === EXCLUDED ? ALLOWED : getLevel(vehicle);
-      if (level === ALLOWED || level <= (levels[index] ??= getCurrentLevel(vehicle))) return;
+      if (levels[index] === EXCLUDED) return;
+      const level = getLevel(vehicle);
+      if (level === ALLOWED) return;
+      // Evaluated only here, because most vehicles pass every upcoming rule.
+      levels[index] ??= getCurrentLevel(vehicle);
+      if (level <= levels[index]) return;
       levels[index] = level;
       losses[level].push(vehicle);
     });

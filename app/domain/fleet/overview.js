@@ -5,8 +5,7 @@ import { getZoneAccess } from './zoneAccess.js';
 
 /**
  * Computes everything on the Fleet screen, for those of `zones` that have not been abolished.
- * Zones where tomorrow's ban stops vehicles come first, then
- * those that the fewest may enter.
+ * Zones where tomorrow's ban stops vehicles come first, then those that the fewest may enter.
  * @returns {{ zoneSummaries: { zone: object, today: object, tomorrow: object }[],
  *   credentialTasks: import('./credentialTasks.js').CredentialTask[],
  *   accessLosses: import('./accessLosses.js').AccessLoss[] }}

@@ -1,4 +1,5 @@
 import { getBounds } from '../geometry/bounds.js';
+import { toPosition } from '../geometry/distance.js';
 import { doBoundsIntersect } from './bounds.js';
 import { MAX_ZOOM } from './camera.js';
 import { getMetersPerPixel, projectPoint } from './projection.js';
@@ -27,7 +28,7 @@ const canSeparateByZoom = (entries, zoom) =>
   );
 
 const getClusterFocus = (entries, zoom) => ({
-  bounds: getBounds(entries.map(({ shape }) => [shape.anchor.lng, shape.anchor.lat])),
+  bounds: getBounds(entries.map(({ shape }) => toPosition(shape.anchor))),
   maxZoom: zoom + MAX_CLUSTER_ZOOM_STEP,
 });
 

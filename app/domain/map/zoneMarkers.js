@@ -1,5 +1,6 @@
 import Supercluster from 'supercluster';
 
+import { toPoint, toPosition } from '../geometry/distance.js';
 import { getZoneMarkerSize } from './markerMetrics.js';
 import { getWorldSize } from './projection.js';
 
@@ -13,7 +14,7 @@ const needsMarker = ({ status, shape }, level) =>
 
 const toFeature = (entry) => ({
   properties: entry,
-  geometry: { type: 'Point', coordinates: [entry.shape.anchor.lng, entry.shape.anchor.lat] },
+  geometry: { type: 'Point', coordinates: toPosition(entry.shape.anchor) },
 });
 
 /** Clusters are built per level, because a zone leaves them at the level where it becomes tappable. */
@@ -30,10 +31,9 @@ const createMarker = ({ properties, geometry }, { status, index }) => {
   const entries = properties.cluster
     ? index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties)
     : [properties];
-  const [lng, lat] = geometry.coordinates;
   return {
     key: `${entries[0].zone.id}:${entries.length}:${status}`,
-    point: { lat, lng },
+    point: toPoint(geometry.coordinates),
     size: getZoneMarkerSize(status, entries.length),
     status,
     entries,

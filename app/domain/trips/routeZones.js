@@ -1,4 +1,4 @@
-import { getDistanceToSegment } from '../geometry/distance.js';
+import { getDistanceToSegment, toPosition } from '../geometry/distance.js';
 import { findHighwayContacts } from './legZones.js';
 import { getSegmentLengths, MAX_TRACED_SEGMENT_METERS, sumValues } from './route.js';
 
@@ -64,7 +64,7 @@ export const findRouteZones = (route, zoneIndex) => {
 
 /** Tests whether `route` passes `stop`. A route that does not says nothing about the legs of that stop. */
 export const doesRoutePassStop = (route, stop) => {
-  const position = [stop.lng, stop.lat];
+  const position = toPosition(stop);
   const maxDistance = stop.radius_m + MAX_STOP_OFFSET_METERS;
   return route.points.some(
     (point, index) =>

@@ -1,6 +1,6 @@
+import { compareText } from '../compareText.js';
 import { createTextSearch } from '../textSearch.js';
 
-const compareText = (first, second) => Number(first > second) - Number(first < second);
 const compareTrips = (first, second) =>
   compareText(first.date, second.date) ||
   compareText(first.name, second.name) ||

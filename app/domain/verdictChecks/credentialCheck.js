@@ -10,7 +10,7 @@ export const getAcceptedSchemes = (zone, credentialSchemes) =>
       );
 
 /** Returns a predicate for the credentials that `zone` accepts, whatever their validity dates. */
-export const createCredentialMatcher = (zone, credentialSchemes) => {
+const createCredentialMatcher = (zone, credentialSchemes) => {
   // Null stands for a national credential without a scheme.
   const acceptedSchemeIds = zone.credential_scheme_ids?.length
     ? zone.credential_scheme_ids

@@ -1,0 +1,2 @@
+/** Compares strings by code unit. Intl.Collator is too slow on Hermes for hundreds of items. */
+export const compareText = (first, second) => Number(first > second) - Number(first < second);
