@@ -1,5 +1,5 @@
 import { applyChanges } from './collections.js';
-import { getRecordKey, isPending } from './editRules.js';
+import { DEPENDENCY_NOT_SAVED, getRecordKey, getRequiredVehicleId, isPending } from './editRules.js';
 import { pullChanges } from './pullChanges.js';
 import { pushEdits } from './pushEdits.js';
 
@@ -13,9 +13,15 @@ const MAX_BATCH_COUNT = 20;
 /** Removes accepted edits and marks refused ones, unless a later edit has replaced them. */
 const createOutcomeUpdater = (edits, errorsByEdit) => {
   const latestEdits = new Map(edits.map((edit) => [getRecordKey(edit), edit]));
+  const isVehicleQueuedAgain = (edit) => {
+    const vehicleEdit = latestEdits.get(`vehicles/${getRequiredVehicleId(edit)}`);
+    return Boolean(vehicleEdit) && isPending(vehicleEdit) && !errorsByEdit.has(vehicleEdit);
+  };
   return (edit) => {
     if (!errorsByEdit.has(edit)) return edit;
     const error = errorsByEdit.get(edit);
+    // The vehicle was corrected during the batch, so no later save would release its dependants.
+    if (error?.code === DEPENDENCY_NOT_SAVED && isVehicleQueuedAgain(edit)) return edit;
     return error && latestEdits.get(getRecordKey(edit)) === edit ? { ...edit, error } : null;
   };
 };

@@ -100,3 +100,19 @@ it('downloads changes before and after a long queue, and not in between', async 
   const syncIndexes = api.requests.flatMap(({ url }, index) => (url === '/sync' ? index : []));
   expect(syncIndexes).toEqual([1, api.requests.length - 1]);
 });
+
+it('sends the credential of a vehicle that was corrected while its refusal was in flight', async () => {
+  const { api, device } = await createSyncedDevice({
+    records: { vehicles: [buildVehicle({ id: 'other' })] },
+  });
+  await device.save('vehicles', buildVehicle());
+  await device.save('credentials', buildCredential());
+  api.handle('PUT /vehicles/vehicle-1', async ({ body }, respond) => {
+    if (body.plate !== 'NEW-1') await device.save('vehicles', buildVehicle({ plate: 'NEW-1' }));
+    return respond();
+  });
+
+  await device.sync();
+
+  expect(api.getRecords('credentials')).toHaveLength(1);
+});
