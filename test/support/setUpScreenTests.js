@@ -2,6 +2,9 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// React's development build captures a stack for every element, and Jest's default depth of 100 makes that slow.
+Error.stackTraceLimit = 15;
+
 const LIBRARY_WARNINGS = [
   // The drawer reads it on import.
   'InteractionManager has been deprecated',
