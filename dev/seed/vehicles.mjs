@@ -33,7 +33,7 @@ const VEHICLE_ROWS = [
 ];
 
 /** Returns the fields and credentials of the sample fleet's vehicle `index`. The models repeat with new plates. */
-export function buildSampleVehicle(index) {
+function buildSampleVehicle(index) {
   const [
     plate,
     plate_country,

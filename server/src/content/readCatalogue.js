@@ -8,7 +8,7 @@ import { readCountryFiles } from './readCountryFiles.js';
 import { readShippedOutline } from './readShippedOutline.js';
 import { getZoneId } from './stableId.js';
 
-export const CATALOGUE_DIRECTORY = fileURLToPath(new URL('../../content', import.meta.url));
+const CATALOGUE_DIRECTORY = fileURLToPath(new URL('../../content', import.meta.url));
 const LIST_NAMES = ['credential_schemes', 'rule_sets', 'notice_templates', 'zones'];
 
 const indexById = (records) => new Map(records.map((record) => [record.id, record]));

@@ -3,8 +3,8 @@ import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import Papa from 'papaparse';
 import { CommandError } from '../admin/CommandError.js';
+import { DELIMITERS, toSnakeCase } from '../admin/csvColumns.js';
 
-const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_NUMBER = 20;
 const MAX_LINE_LENGTH = 100_000;
 const REQUIRED_FIELDS = ['lng', 'lat', 'number', 'street'];
@@ -30,7 +30,7 @@ function splitCells(line, delimiter) {
 /** Returns the delimiter and the column of each field, or undefined when `line` is not a header. */
 function parseHeader(line) {
   return DELIMITERS.map((delimiter) => {
-    const names = splitCells(line, delimiter).map((name) => name.toLowerCase().replace(/[\s-]+/g, '_'));
+    const names = splitCells(line, delimiter).map(toSnakeCase);
     const columns = Object.entries(COLUMN_NAMES).map(([field, aliases]) => [
       field,
       names.findIndex((name) => aliases.includes(name)),

@@ -51,7 +51,7 @@ export function registerNoticeCommands(program, { pool }) {
     .description('List the notices for today and later.')
     .option('--all', 'include past notices')
     .action(async ({ all }) => {
-      const notices = await listNotices(pool, { fromDate: all ? '-infinity' : getUtcDate(Date.now()) });
+      const notices = await listNotices(pool, { fromDate: all ? '-infinity' : getUtcDate() });
       for (const notice of notices) console.log(formatNotice(notice.lifted_at ? 'lifted' : 'active', notice));
       if (notices.length === 0) console.log('No notices.');
     });

@@ -1,14 +1,8 @@
 import { parse } from 'yaml';
 import { z } from 'zod';
+import { toSnakeCase } from '../admin/csvColumns.js';
 import { createCoachCheck, createDateOrderCheck, noticeFields, textSchema } from '../content/fieldSchemas.js';
 import { parseNoticeDate } from './parseNoticeDate.js';
-
-/** Converts "Effective date" or "temporary-ban" to snake case. */
-export const toSnakeCase = (text) =>
-  text
-    .trim()
-    .toLowerCase()
-    .replace(/[\s-]+/g, '_');
 
 /** Wraps `schema` so that a string goes through `convert` first. Every CSV cell is a string. */
 const acceptText = (convert, schema) =>

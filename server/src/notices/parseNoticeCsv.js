@@ -1,8 +1,7 @@
 import Papa from 'papaparse';
+import { DELIMITERS, toSnakeCase } from '../admin/csvColumns.js';
 import { ContentError, throwIfProblems } from '../content/ContentError.js';
-import { toSnakeCase } from './noticeRowSchema.js';
 
-const DELIMITERS = [',', ';', '\t', '|'];
 const REQUIRED_COLUMNS = ['zone', 'effective_date'];
 
 const isHeader = (cells) => REQUIRED_COLUMNS.every((column) => cells.map(toSnakeCase).includes(column));

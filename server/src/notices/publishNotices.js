@@ -49,7 +49,7 @@ export async function publishNotices({
   isDryRun = false,
   shouldReinstate = false,
   dateOrder,
-  today = getUtcDate(Date.now()),
+  today = getUtcDate(),
 }) {
   const resolved = resolveNotices(entries, { ...(await readNoticeReferences(pool)), dateOrder });
   return withSyncTransaction(pool, async (client) => {

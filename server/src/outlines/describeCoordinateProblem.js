@@ -1,18 +1,14 @@
+import { isInCoverageBounds } from '../geocode/coverage.js';
 import { describeConversion } from './describeFormat.js';
 
 /** WGS84, and ETRS89, which differs from it by less than a metre. */
 const ACCEPTED_CRS_PATTERN = /\b(CRS:?84|4326|4258|4979)$/i;
-const EUROPE_BOUNDS = { west: -32, south: 27, east: 45, north: 72 };
 const COMMON_GRIDS =
   '27700 (Great Britain), 2154 (France), 25832 (Germany), 28992 (Netherlands), 3857 (web maps)';
 const AXIS_SWAP_OPTION = "-ct '+proj=axisswap +order=2,1'";
 
 const isOutOfRange = ([lng, lat]) => Math.abs(lng) > 180 || Math.abs(lat) > 90;
-const isInEurope = ([lng, lat]) =>
-  lng >= EUROPE_BOUNDS.west &&
-  lng <= EUROPE_BOUNDS.east &&
-  lat >= EUROPE_BOUNDS.south &&
-  lat <= EUROPE_BOUNDS.north;
+const isInEurope = ([lng, lat]) => isInCoverageBounds({ lat, lng });
 const isSwapped = ([lng, lat]) => !isInEurope([lng, lat]) && isInEurope([lat, lng]);
 
 function findPosition(features, predicate) {

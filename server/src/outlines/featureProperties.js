@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { listDateReadings } from '../admin/listDateReadings.js';
 
 // Property names that European authorities and OpenStreetMap use, in lower case.
 const NAME_KEYS = [
@@ -19,18 +20,6 @@ const NAME_KEYS = [
 const START_DATE_KEYS = ['date_debut', 'val_inizio', 'start_date', 'valid_from'];
 const END_DATE_KEYS = ['aufhebung', 'date_fin', 'val_fine', 'end_date', 'valid_to'];
 
-const DATE_FORMATS = [
-  'yyyy-M-d',
-  'yyyy/M/d',
-  'd.M.yyyy',
-  'd/M/yyyy',
-  'M/d/yyyy',
-  'd MMM yyyy',
-  'd MMMM yyyy',
-  'd-MMM-yyyy',
-  'MMM d, yyyy',
-  'MMMM d, yyyy',
-];
 const TIME_PATTERN = /[T ]\d\d?:\d\d.*$/;
 
 /** Returns the non-blank values under `keys`. The German federal file writes null as a space. */
@@ -50,9 +39,7 @@ function pickDate(properties, keys) {
   if (!value) return undefined;
   // ArcGIS exports dates as milliseconds since 1970.
   if (typeof value === 'number') return DateTime.fromMillis(value, { zone: 'utc' }).toISODate();
-  const text = String(value).replace(TIME_PATTERN, '');
-  const dates = DATE_FORMATS.map((format) => DateTime.fromFormat(text, format, { locale: 'en' }).toISODate());
-  const [date, otherDate] = new Set(dates.filter(Boolean));
+  const [date, otherDate] = listDateReadings(String(value).replace(TIME_PATTERN, ''));
   return date && !otherDate ? date : null;
 }
 

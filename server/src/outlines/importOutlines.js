@@ -55,7 +55,7 @@ export async function importOutlines({
   source = `Imported from ${path.basename(filePath)}`,
   accuracyMeters = DEFAULT_ACCURACY_M,
   isDryRun = false,
-  date = getUtcDate(Date.now(), 0),
+  date = getUtcDate(),
 }) {
   const features = selectFeatures(await readOutlineFile(filePath), { featureNumbers, where }).map(addShape);
   const areaFeatures = features.filter(({ shape }) => shape);

@@ -5,7 +5,7 @@ import Ajv from 'ajv/dist/2020.js';
 import { parse } from 'yaml';
 import { OPENAPI_PATH } from '../../src/http/validation.js';
 
-export const openapiDocument = parse(readFileSync(OPENAPI_PATH, 'utf8'));
+const openapiDocument = parse(readFileSync(OPENAPI_PATH, 'utf8'));
 
 /** Every operation of openapi.yaml, as `{ method, path, pathPattern, ...operation }`. */
 export const OPERATIONS = Object.entries(openapiDocument.paths).flatMap(([path, pathItem]) =>
