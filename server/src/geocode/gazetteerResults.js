@@ -33,16 +33,15 @@ export function createGazetteerResult({ locality, postcode }) {
   const localityPrecision = locality.town ? 'district' : 'town';
   if (!postcode) return toResult(locality, formatLocalityLabel(locality), localityPrecision);
 
-  const isPostcodeSmaller = postcode.precision === 'postcode' && postcode.radius_m <= locality.radius_m;
+  const town = locality.town ?? locality.name;
+  // The source places some suburbs' postcodes inside the neighbouring city.
+  const isPostcodeSmaller =
+    postcode.precision === 'postcode' && postcode.town === town && postcode.radius_m <= locality.radius_m;
   // A post town also serves villages far outside it, so there the postcode decides.
   const isPostTown =
     postcode.country === 'GB' && getDistance(postcode, locality) + postcode.radius_m / 2 > locality.radius_m;
   if (isPostcodeSmaller || isPostTown) {
-    return toResult(
-      postcode,
-      formatPostcodeLabel(postcode, locality.town ?? locality.name),
-      postcode.precision,
-    );
+    return toResult(postcode, formatPostcodeLabel(postcode, town), postcode.precision);
   }
   const name = locality.town ? formatLocalityLabel(locality) : locality.name;
   return toResult(locality, formatPostcodeLabel(postcode, name), localityPrecision);

@@ -1,4 +1,6 @@
 import { CONNECTORS, createCompactKey, createLocalityKey } from './searchKeys.js';
+import { isGenericWord, isSiteWord } from './siteVocabulary.js';
+import { getWords } from './tokenize.js';
 import { FILLER_WORDS, NAME_MODIFIERS } from './vocabulary.js';
 
 /**
@@ -10,6 +12,9 @@ import { FILLER_WORDS, NAME_MODIFIERS } from './vocabulary.js';
  * @property {boolean} isWhole Covers its field, apart from filler words.
  * @property {boolean} isAtEdge Starts or ends its field, apart from filler words.
  * @property {boolean} startsField
+ * @property {boolean} isGeneric Has only words such as "Porto", "Nord" or "Zona Industriale".
+ * @property {boolean} isInSiteName Its field also has a site word: "Hafen Wien Freudenau".
+ * @property {boolean} isSiteTown All other words of that site name are generic: "Port of Tilbury".
  * @property {boolean} isFinal Lies in the last field that can name a town.
  * @property {boolean} isBeforeAddress A street and another name follow, so it is probably an addressee.
  */
@@ -52,10 +57,13 @@ function continuesStreetName({ tokens, streetWords, before, after }, start, end)
 
 function createSpan(field, start, end) {
   const tokens = field.tokens.slice(start, end);
-  const words = tokens.flatMap((token) => token.words);
+  const words = getWords(tokens);
   const areFillers = (others) => others.every((token) => isFiller(token, field));
   const startsField = areFillers(field.tokens.slice(0, start));
   const endsField = areFillers(field.tokens.slice(end));
+  const otherWords = field.tokens.filter((token) => !tokens.includes(token)).map(getWord);
+  const isGeneric = words.every(isGenericWord);
+  const isInSiteName = !isGeneric && otherWords.some(isSiteWord);
   const keys = [...new Set([createLocalityKey(words), createCompactKey(words)])];
   return {
     field,
@@ -64,6 +72,9 @@ function createSpan(field, start, end) {
     startsField,
     isWhole: startsField && endsField,
     isAtEdge: startsField || endsField,
+    isGeneric,
+    isInSiteName,
+    isSiteTown: isInSiteName && otherWords.every(isGenericWord),
   };
 }
 
@@ -98,9 +109,11 @@ function listFieldSpans(field) {
  * @returns {NameSpan[]}
  */
 export function listNameSpans({ fields }) {
-  const hasName = ({ tokens }) =>
-    tokens.some((token) => token.text.length > 2 && !FILLER_WORDS.has(getWord(token)));
-  const namedFields = fields.filter(hasName);
+  const isName = (token) =>
+    token.text.length > 2 && !FILLER_WORDS.has(getWord(token)) && !isGenericWord(getWord(token));
+  const namedFields = fields.filter(({ tokens, before }) =>
+    tokens.some((token) => isName(token) || (before?.postcode && token.text.length > 2)),
+  );
   const finalField =
     namedFields.findLast(({ isStreet, before }) => !isStreet || before?.postcode) ??
     namedFields.at(-1) ??

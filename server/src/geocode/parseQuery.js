@@ -1,6 +1,7 @@
 import { CITY_STATES, findCountryByCode, findCountryByName } from './countries.js';
 import { CONNECTORS } from './searchKeys.js';
-import { tokenize } from './tokenize.js';
+import { isSiteWord, isUnitName } from './siteVocabulary.js';
+import { getWords, tokenize } from './tokenize.js';
 import {
   describeStreetWord,
   GERMAN_STREET_OPENERS,
@@ -24,10 +25,10 @@ const CONTACT_PATTERN =
   /\S+@\S+|(?:https?:\/\/|www\.)\S+|(?:\b(?:tel|fax|phone|telefon)\b\.?:?\s*\+?|\+)\d[\d ()/.-]{6,}/gi;
 const POST_BOX_PATTERN =
   /\b(?:postfach|postbus|p\.? ?o\.? box|bp|cs|tsa)\s?\d[\d ]{0,6}?(?=\s*(?:[,;\r\n]|$|\s\d{4,5}\s\p{L}))/giu;
+const SITE_NOUNS = new Set(['park', 'estate']);
 const MAX_TOKEN_COUNT = 32;
 const MAX_COUNTRY_WORD_COUNT = 4;
 
-const getWords = (tokens) => tokens.flatMap(({ words }) => words);
 const isHouseNumber = (token) => Boolean(token && !token.postcode);
 
 /** Drops a company name, which may contain a town: "Hamburg Süd GmbH". */
@@ -76,6 +77,27 @@ function extractCountry(segments) {
   return { hint: segments.flat().length > 1 ? findCountryByCode(segments.at(-1).at(-1).text) : undefined };
 }
 
+/** Cuts "Halle 9" or "Gate 4" out of a segment and returns the parts around it. "Hallesches Tor 3" is a street. */
+function splitAtUnits(tokens) {
+  const isSite = getWords(tokens).some(isSiteWord);
+  const unitIndex = tokens.findIndex(
+    (token, index) =>
+      isUnitName(token, tokens[index + 1]) &&
+      (isSite || !tokens[index - 1]?.isWord || !describeStreetWord(token.words[0])),
+  );
+  if (unitIndex < 0) return [tokens];
+  return [tokens.slice(0, unitIndex), ...splitAtUnits(tokens.slice(unitIndex + 2))];
+}
+
+/** In "Birmingham Business Park", the last word belongs to a site and not to a street. */
+function describeStreetWords(tokens) {
+  const words = tokens.map((token) => token.words[0]);
+  return words.map((word, index) => {
+    const endsSiteName = SITE_NOUNS.has(word) && index > 0 && isSiteWord(words[index - 1]);
+    return endsSiteName ? null : describeStreetWord(word);
+  });
+}
+
 function splitFields(segment) {
   const fields = [];
   segment.forEach((token, index) => {
@@ -85,7 +107,7 @@ function splitFields(segment) {
     fields.at(-1).after = segment[index + 1];
   });
   return fields.map((field, index) => {
-    const streetWords = field.tokens.map(({ words }) => describeStreetWord(words[0]));
+    const streetWords = describeStreetWords(field.tokens);
     const hasStreetWord = streetWords.some(Boolean);
     const hasOwnNumber = index === 0 && isHouseNumber(field.before);
     const isBesideNumber = hasOwnNumber || (isHouseNumber(field.after) && !field.before?.postcode);
@@ -123,8 +145,9 @@ export function parseQuery(text) {
   const allSegments = splitSegments(text.normalize('NFKC'));
   const { country, hint } = allSegments.length > 0 ? extractCountry(allSegments) : {};
   const segments = allSegments.filter((tokens) => tokens.length > 0);
-  const fields = segments.flatMap(splitFields);
-  const postcodes = listPostcodes(segments, fields);
+  const addressParts = segments.flatMap(splitAtUnits);
+  const fields = addressParts.flatMap(splitFields);
+  const postcodes = listPostcodes(addressParts, fields);
   const streetCountries = fields.flatMap(listStreetCountries);
   const postcodeCountries = postcodes.flatMap(
     ({ countries, isAmbiguous }) => (!isAmbiguous && countries) || [],

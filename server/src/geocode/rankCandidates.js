@@ -1,6 +1,7 @@
 import { getDistance } from './distance.js';
-import { doSpansOverlap, getMagnitude, scoreMatch } from './scoreMatch.js';
+import { CITY_POPULATION, doSpansOverlap, getMagnitude, scoreMatch } from './scoreMatch.js';
 import { splitWords } from './searchKeys.js';
+import { getWords } from './tokenize.js';
 
 // A postcode alone ranks like a town of about 15,000 inhabitants that ends the query.
 const POSTCODE_SCORE = 5;
@@ -20,14 +21,19 @@ const selectBest = (candidates, count) =>
     .sort(compareScores)
     .slice(0, count);
 
-/** Whether the query names `part` as a part of `town`: "Kreuzberg, Berlin", "Berlin-Mitte". */
+/** Whether the query names `part` as a part of `town` or its province: "Berlin-Mitte", "Vigo, Pontevedra". */
 function isNamedPartOf(part, town) {
   if (part.kind !== 'exact' || town.kind !== 'exact' || doSpansOverlap(part.span, town.span)) return false;
-  const { field, isWhole, isAtEdge, isBeforeAddress } = part.span;
+  const { field, isWhole, isAtEdge, isGeneric, isInSiteName, isSiteTown, isBeforeAddress } = part.span;
   if (isBeforeAddress || (field.isStreet && !field.before?.postcode)) return false;
-  const fillsField = isWhole || (field === town.span.field && isAtEdge && town.span.isAtEdge);
+  // "Fiera Milano Rho" is in Rho, but "Flughafen Köln/Bonn" is not in Bonn.
+  const isBesideTown = isInSiteName ? part.locality.population < CITY_POPULATION : town.span.isAtEdge;
+  const fillsField = isWhole || (field === town.span.field && isAtEdge && isBesideTown);
   const isContradicted = town.postcode && !part.postcode;
-  if (!fillsField || isContradicted || part.locality.population >= town.locality.population) return false;
+  if (isContradicted || town.locality.province_capital_id === part.locality.id) return false;
+  const isInProvince = part.locality.province_capital_id === town.locality.id && part.locality.is_primary;
+  if (isInProvince && !isGeneric && town.span.isAtEdge && (fillsField || isSiteTown)) return true;
+  if (!fillsField || part.locality.population >= town.locality.population) return false;
   return getDistance(part.locality, town.locality) <= town.locality.radius_m + NEIGHBOUR_TOLERANCE_M;
 }
 
@@ -60,7 +66,7 @@ function isInsideLongerName(candidate, candidates) {
 function isPostcodePlausible(postcode, { query, postcodes }, countryHints) {
   if (postcode.precision === 'group' || postcode.typed.isAmbiguous) return false;
   if (query.country || countryHints.has(postcode.country)) return true;
-  const words = query.fields.flatMap(({ tokens }) => tokens.flatMap((token) => token.words));
+  const words = query.fields.flatMap(({ tokens }) => getWords(tokens));
   if (words.every((word) => word.length <= 2) || words.includes(splitWords(postcode.town)[0])) return true;
   const isOnlyCountry = postcodes.every(
     ({ typed, country }) => typed !== postcode.typed || country === postcode.country,

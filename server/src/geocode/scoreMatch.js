@@ -8,6 +8,7 @@ const TERM_SCORES = {
   obscureAlternateName: -0.9,
   district: -0.7,
   partOfField: -2,
+  inSiteName: 1,
   besideHouseNumber: -1.5,
   finalField: 1,
   countryHint: 1,
@@ -18,7 +19,9 @@ const TERM_SCORES = {
 };
 // A name with other words around it ("Berlin Hauptbahnhof") needs this population or other evidence.
 const LARGE_TOWN_POPULATION = 15_000;
-const CITY_POPULATION = 100_000;
+export const CITY_POPULATION = 100_000;
+// A site that is named after a smaller locality is more often named after something else.
+const MIN_SITE_TOWN_POPULATION = 2000;
 const POSTCODE_TOLERANCE_M = 5000;
 
 export const getMagnitude = ({ population }) => Math.log10(Math.max(population, 300));
@@ -50,17 +53,27 @@ function isRegionNamed({ locality, span }, spans) {
   return otherSpans.some(({ keys }) => keys.includes(regionKey));
 }
 
+/** "Porto" is the city unless it is part of a site's name. "Zona Industriale" and "Nord" could be anywhere. */
+function isGenericNamePlausible({ locality, span, kind }, { fields }) {
+  if (kind === 'completion') return fields.length === 1;
+  const isCity = locality.is_primary && !locality.town && locality.population >= CITY_POPULATION;
+  return kind === 'exact' && isCity && (span.isWhole || (span.isAtEdge && span.field.hasStreetWord));
+}
+
 function isPlausibleAlone({ locality, span, kind }, { fields }) {
   const { field } = span;
   const isLarge = locality.population >= LARGE_TOWN_POPULATION;
   if (span.isWhole) return isLarge || !field.isStreet || !(field.before || field.after);
-  if (kind !== 'exact' || !span.isFinal) return false;
+  if (kind !== 'exact') return false;
+  const isDistinctive =
+    locality.population >= CITY_POPULATION || (isLarge && locality.is_primary && span.keys[0].length > 3);
+  if (span.isSiteTown && locality.is_primary && locality.population >= MIN_SITE_TOWN_POPULATION) return true;
+  if (span.isInSiteName && isDistinctive) return true;
+  if (!span.isFinal) return false;
   // After a street, the next words are a town even with an unknown addition: "Storkow (Mark)".
   const followsStreet =
     !field.isStreet && fields.slice(0, fields.indexOf(field)).some(({ isStreet }) => isStreet);
   if (followsStreet && span.startsField && locality.is_primary && span.keys[0].length > 3) return true;
-  const isDistinctive =
-    locality.population >= CITY_POPULATION || (isLarge && locality.is_primary && span.keys[0].length > 3);
   return span.isAtEdge && isDistinctive;
 }
 
@@ -77,6 +90,7 @@ export function scoreMatch(match, { query, spans, postcodes }) {
     obscureAlternateName: !locality.is_primary && locality.population < CITY_POPULATION,
     district: locality.town,
     partOfField: !span.isWhole,
+    inSiteName: !span.isWhole && span.isInSiteName,
     besideHouseNumber: span.field.isStreet && !span.field.hasStreetWord,
     finalField: span.isFinal,
     countryHint: query.countryHints.has(locality.country),
@@ -90,7 +104,7 @@ export function scoreMatch(match, { query, spans, postcodes }) {
   const isCorroborated = span.isAtEdge && (postcode || isInGroup || terms.region);
   const isContradictedGuess =
     isContradicted && (kind !== 'exact' || (!span.isWhole && locality.population < CITY_POPULATION));
-  const isPlausible =
-    !span.isBeforeAddress && !isContradictedGuess && (isCorroborated || isPlausibleAlone(match, query));
+  const isConvincing = (span.isGeneric ? isGenericNamePlausible : isPlausibleAlone)(match, query);
+  const isPlausible = !span.isBeforeAddress && !isContradictedGuess && (isCorroborated || isConvincing);
   return { ...match, score, postcode, isPlausible: Boolean(isPlausible) };
 }

@@ -1,10 +1,10 @@
 import { createHouseNumberKey, createLocalityKey, createStreetKey } from './searchKeys.js';
+import { getWords } from './tokenize.js';
 
 const MAX_STREET_TOKEN_COUNT = 8;
 const NUMBER_SUFFIX_PATTERN = /^(bis|ter|quater|\p{L})$/iu;
 const NUMBER_MARKER_PATTERN = /^(nr|no|n)$/i;
 
-const getWords = (tokens) => tokens.flatMap(({ words }) => words);
 const isNumber = (token) => Boolean(token) && /^\d/.test(token.text);
 const isSuffix = (token) => Boolean(token) && NUMBER_SUFFIX_PATTERN.test(token.text);
 

@@ -45,6 +45,9 @@ function parsePostcode(groups) {
   };
 }
 
+/** The folded words of `tokens`. */
+export const getWords = (tokens) => tokens.flatMap(({ words }) => words);
+
 /**
  * Splits one line or comma-separated part of an address into words, numbers and postcodes.
  * @returns {Token[]}

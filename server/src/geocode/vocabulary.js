@@ -10,18 +10,22 @@ const STREET_VOCABULARIES = [
   {
     countries: 'FR BE CH LU MC',
     leading:
-      'rue avenue boulevard bd bld quai chemin impasse route rte cours place allée chaussée passage faubourg zac zi za',
+      'rue avenue boulevard bd bld quai chemin impasse route rte cours place allée chaussée passage faubourg porte zac zi za',
   },
   {
     countries: 'IT CH SM',
-    leading: 'via viale piazza piazzale corso strada vicolo largo lungomare lungotevere contrada',
+    leading: 'via viale piazza piazzale corso strada vicolo largo lungomare lungotevere contrada porta',
   },
   {
     countries: 'ES AD PT',
     leading:
-      'calle carrer avenida avinguda avda paseo passeig plaza plaça carretera ctra camino ronda rambla polígono rua praça travessa estrada',
+      'calle carrer avenida avinguda avda paseo passeig plaza plaça carretera ctra camino ronda rambla puerta polígono pol rua praça travessa estrada',
   },
-  { countries: 'NL BE', trailing: 'dijk markt', endings: 'straat laan weg plein gracht kade singel dreef' },
+  {
+    countries: 'NL BE',
+    trailing: 'dijk markt',
+    endings: 'straat laan weg plein gracht kade kaai singel dreef',
+  },
   {
     countries: 'GB IE MT',
     trailing:

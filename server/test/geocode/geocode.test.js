@@ -64,6 +64,19 @@ describe('the first result', () => {
       'Hamburg Süd GmbH\nAm Hafen 5\nKöln': COLOGNE,
       'Hotel Berlin, Köln': COLOGNE,
     },
+    'is the town in the name of a port, airport or fair': {
+      'Port of Rotterdam, Waalhaven': 'Rotterdam, Zuid-Holland',
+      'Porto di Trieste Molo VII': 'Trieste, Friuli Venezia Giulia',
+      'Aeroporto di Milano Linate': 'Linate, Lombardia',
+    },
+    'is not the town that a hall or gate is spelled like': {
+      'Messe Essen Halle 3': 'Essen, Nordrhein-Westfalen',
+      'Fiera di Roma, Porta Est': 'Roma, Lazio',
+    },
+    'is the town in front of its province': {
+      'Vigo, Pontevedra': 'Vigo, Galicia',
+      'Via Selice 5, Imola (Bologna)': 'Imola, Emilia-Romagna',
+    },
     'is the named part of a town': {
       'Kreuzberg, Berlin': 'Kreuzberg, Berlin',
       'Paris 15e': 'Paris 15 Vaugirard',
@@ -81,24 +94,27 @@ describe('the first result', () => {
     });
   }
 
-  test('is in the right town for addresses from all over Europe', async () => {
-    const lines = readFileSync(new URL('europeanAddresses.txt', import.meta.url), 'utf8')
-      .trim()
-      .split('\n');
-    const misses = [];
-    for (const [country, town, query] of lines.slice(1).map((line) => line.split('|'))) {
-      const [result] = await search(query.replaceAll('\\n', '\n'));
-      if (result?.country !== country || !result.label.includes(town))
-        misses.push(`${query}: ${result?.label}`);
-    }
-    assert.deepEqual(misses, []);
-  });
+  for (const fileName of ['europeanAddresses.txt', 'logisticsAddresses.txt']) {
+    test(`is in the right town for each line of ${fileName}`, async () => {
+      const lines = readFileSync(new URL(fileName, import.meta.url), 'utf8')
+        .trim()
+        .split('\n');
+      const misses = [];
+      for (const [country, town, query] of lines.slice(1).map((line) => line.split('|'))) {
+        const [result] = await search(query.replaceAll('\\n', '\n'));
+        if (result?.country !== country || !result.label.includes(town))
+          misses.push(`${query}: ${result?.label}`);
+      }
+      assert.deepEqual(misses, []);
+    });
+  }
 });
 
 describe('there is no result', () => {
   for (const [description, queries] of Object.entries({
     'for nonsense': ['asdf qwer', 'this is not an address', '12', '???', ' '],
     'for a street or road without a town': ['Via Roma 5', 'Frankfurter Allee 1', '1600 Main Street', 'A12'],
+    'for a site or its part without a town': ['Halle 5, Tor 3', 'Industriegebiet Nord', 'Zona Industriale'],
     'for a country alone': ['France', 'Deutschland'],
     'outside Europe': ['New York', 'Paris, USA'],
     "for another country's postcode beside an unknown town": ['Hauptstraße 1, 75008 Xyzdorf'],
@@ -122,6 +138,16 @@ describe('precision and radius', () => {
       assert.ok(getDistance(result, point) < result.radius_m);
     });
   }
+
+  test('a postcode that the source misplaces has a circle that still reaches its street', async () => {
+    const [result] = await search('Nöldnerstraße 20, 10317 Berlin');
+    assert.ok(getDistance(result, { lat: 52.502, lng: 13.484 }) < result.radius_m);
+  });
+
+  test("a suburb's postcode is not placed inside the neighbouring city", async () => {
+    const [result] = await search('12529 Schönefeld');
+    assert.ok(getDistance(result, { lat: 52.389, lng: 13.505 }) < result.radius_m);
+  });
 
   test('a postcode without a position of its own has the precision and radius of its town', async () => {
     const [postcode] = await search('80331 München');

@@ -1,6 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import Papa from 'papaparse';
+import { findMaximum, groupByKey } from './circles.js';
 import { readPostcodePoints } from './geoLitePostcodes.js';
 import { createNameRows } from './localityNames.js';
 import { assignRadii, estimateRadiusFromParts, measureBorderRadius } from './localityRadii.js';
@@ -16,10 +17,16 @@ const roundCircle = ({ lat, lng, radius_m }) => ({
   radius_m: Math.ceil(radius_m / 100) * 100,
 });
 
-function createLocalityRow(locality) {
+function createLocalityRow(locality, capitalsByProvince) {
   const { id, name, parent, region, country, population } = locality;
   const town = locality.isDistrict ? parent?.name : null;
-  return { id, name, town, region, country, ...roundCircle(locality), population };
+  const capital = findMaximum(
+    capitalsByProvince.get(locality.provinceCode) ?? [],
+    (other) => other.population,
+  );
+  // A part of a municipality is left out, as its name is too often also that of a street or an estate.
+  const province_capital_id = parent || capital === locality ? null : capital?.id;
+  return { id, name, town, region, country, ...roundCircle(locality), population, province_capital_id };
 }
 
 function createPostcodeRow(postcode) {
@@ -55,6 +62,10 @@ assignRadii(localities, borders);
 printEstimateCoverage(localities, borders);
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-writeTable('localities', localities.map(createLocalityRow));
+const capitalsByProvince = groupByKey(localities, ({ isCapital, provinceCode }) => isCapital && provinceCode);
+writeTable(
+  'localities',
+  localities.map((locality) => createLocalityRow(locality, capitalsByProvince)),
+);
 writeTable('locality_names', localities.flatMap(createNameRows));
 writeTable('postcodes', createPostcodes(readPostcodePoints(), localities).map(createPostcodeRow));

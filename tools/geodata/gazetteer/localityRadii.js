@@ -5,6 +5,10 @@ const MAX_EXTENT_M = 40_000;
 const MEMBER_MARGIN_M = 3000;
 // A village lends its name to the farms and industrial estates around it.
 const MIN_VILLAGE_RADIUS_M = 4500;
+// Too small a circle hides a zone, so the typical radius is widened, except where municipalities are
+// far smaller than the German and Spanish ones that it is fitted to.
+const SAFETY_FACTOR = 1.35;
+const SMALL_MUNICIPALITY_COUNTRIES = new Set(['FR', 'CH', 'CZ']);
 const MIN_PARENT_POPULATION = 20_000;
 const ARRONDISSEMENT_PATTERN = /^(Paris|Lyon|Marseille) (\d\d)\b/;
 const ARRONDISSEMENT_RADII_M = { Paris: 2200, Lyon: 2800, Marseille: 4000 };
@@ -59,7 +63,8 @@ export function estimateRadiusFromParts(town, parts) {
   const circles = parts
     .filter((part) => getDistance(town, part) < MAX_EXTENT_M)
     .map((part) => ({ lat: part.lat, lng: part.lng, radius_m: MEMBER_MARGIN_M }));
-  return Math.max(estimateTownRadius(town.population), getCoveringRadius(town, circles));
+  const factor = SMALL_MUNICIPALITY_COUNTRIES.has(town.country) ? 1 : SAFETY_FACTOR;
+  return Math.max(factor * estimateTownRadius(town.population), getCoveringRadius(town, circles));
 }
 
 /** Distance from the town to the farthest vertex of its border; null when no border is known. */

@@ -28,6 +28,16 @@ function mergePoints(points, localities) {
   });
 }
 
+/** Consecutive codes are usually adjacent, so a position far from both of its neighbours in the list may be wrong. */
+function getDistanceToConsecutiveCode(entry, entries) {
+  const sorted = entries.toSorted((first, second) =>
+    first.code.localeCompare(second.code, 'en', { numeric: true }),
+  );
+  const index = sorted.indexOf(entry);
+  const neighbours = [sorted[index - 1], sorted[index + 1]].filter(Boolean);
+  return Math.min(...neighbours.map((neighbour) => getDistance(entry, neighbour)));
+}
+
 /** The circle of a postcode inside a city, or null when GeoLite2 does not tell the city's postcodes apart. */
 function locateInCity(entry, townEntries) {
   if (entry.town.population < MIN_CITY_POPULATION) return null;
@@ -42,7 +52,10 @@ function locateInCity(entry, townEntries) {
     located.length > NEIGHBOUR_COUNT && located.length >= townEntries.length * MIN_LOCATED_SHARE;
   if (!isCityResolved || !located.includes(entry)) return null;
   const distances = located.map((other) => getDistance(entry, other)).sort((first, second) => first - second);
-  const radius = Math.max(MIN_URBAN_RADIUS_M, NEIGHBOUR_DISTANCE_FACTOR * distances[NEIGHBOUR_COUNT]);
+  const radius = Math.max(
+    MIN_URBAN_RADIUS_M + getDistanceToConsecutiveCode(entry, located),
+    NEIGHBOUR_DISTANCE_FACTOR * distances[NEIGHBOUR_COUNT],
+  );
   return radius < entry.town.radius_m
     ? { lat: entry.lat, lng: entry.lng, radius_m: radius, precision: 'postcode' }
     : null;
