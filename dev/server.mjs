@@ -22,18 +22,13 @@ const express = requireFromServer('express');
 
 const TILES_DIRECTORY = fileURLToPath(new URL('../assets/tiles', import.meta.url));
 
-/** Creates the database if it is missing, migrates it and loads the content. Leaves no connection open. */
-export async function prepareDatabase({
-  databaseUrl,
-  seed = true,
-  withContent = true,
-  withGazetteer = true,
-}) {
+/** Creates the database if it is missing, migrates it and loads the content. */
+async function prepareDatabase({ databaseUrl, seed = true, withContent = true, withGazetteer = true }) {
   await createDatabase(databaseUrl);
   const pool = createPool(databaseUrl);
   try {
     await migrateDatabase(pool);
-    if (withContent) await loadContent({ pool });
+    if (withContent) await loadContent({ pool, canRemoveZones: true });
     if (withGazetteer) await loadGazetteer({ pool });
     if (seed) await seedDatabase(pool);
   } finally {

@@ -6,12 +6,14 @@ import { loadContent } from './loadContent.js';
 export function registerContentCommands(program, { pool }) {
   program
     .command('load-content')
-    .description('Load the zone catalogue and the gazetteer. Zones that the catalogue lacks are removed.')
+    .description('Load the zone catalogue and the gazetteer.')
     .argument('[directory]', 'catalogue directory (default: server/content)', resolveCallerPath)
-    .action(async (directory) => {
+    .option('--remove-zones', 'remove the zones that the catalogue lacks')
+    .action(async (directory, { removeZones }) => {
       const { zoneCount, countryCount, changedCount, removedZoneSlugs } = await loadContent({
         pool,
         directory,
+        canRemoveZones: removeZones,
       });
       console.log(`Zones: ${zoneCount}. Countries: ${countryCount}. Records changed: ${changedCount}.`);
       if (removedZoneSlugs.length > 0) console.log(`Zones removed: ${removedZoneSlugs.join(', ')}`);

@@ -30,6 +30,16 @@ export function describeDatabaseProblem(error) {
   if (['28P01', '28000', '3D000'].includes(error.code)) {
     return `PostgreSQL refused the connection: ${error.message}. Correct DATABASE_URL.`;
   }
+  if (error.code === 'ERR_INVALID_URL') {
+    return 'DATABASE_URL is not a valid URL. Percent-encode characters such as # and / in its password.';
+  }
+  if (/\b(SSL|certificate)\b/.test(error.message)) {
+    return `The TLS connection to PostgreSQL failed: ${error.message}. Correct sslmode or sslrootcert in DATABASE_URL.`;
+  }
+  // node-pg-migrate wraps this error and drops its code.
+  const deniedPermission = /permission denied for .*/.exec(error.message);
+  if (deniedPermission)
+    return `PostgreSQL: ${deniedPermission[0]}. The role in DATABASE_URL must own the database.`;
   if (error.code === '42P01') {
     return 'The database schema is missing or out of date. Run: npm run migrate --prefix server';
   }

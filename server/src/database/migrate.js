@@ -6,10 +6,18 @@ import { CommandError } from '../admin/CommandError.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
+async function assertUtf8(client) {
+  const [{ server_encoding: encoding }] = (await client.query('SHOW server_encoding')).rows;
+  if (encoding !== 'UTF8') {
+    throw new CommandError(`The database's encoding is ${encoding}. Create it with ENCODING 'UTF8'.`);
+  }
+}
+
 /** Applies the pending migrations in one transaction and returns their names. */
 export async function migrateDatabase(pool) {
   const client = await pool.connect();
   try {
+    await assertUtf8(client);
     const migrations = await runner({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,

@@ -52,7 +52,7 @@ export function renderMessage({ language, subject, title = subject, blocks }) {
 <title>${escapeHtml(subject)}</title>
 </head>
 <body style="margin:0;padding:16px;background:#F5F7FA;color:#111827;font:15px/1.5 system-ui,Arial,sans-serif">
-<div style="max-width:520px;margin:0 auto;padding:24px;border-radius:16px;background:#FFFFFF">
+<div style="max-width:520px;margin:0 auto;padding:24px;border-radius:16px;background:#FFFFFF;overflow-wrap:anywhere">
 <p style="margin:0;color:#1D4ED8;font-size:18px;font-weight:700">ZoneAhead</p>
 <h1 style="font-size:22px;line-height:1.3">${escapeHtml(title)}</h1>
 ${parts.map((part) => part.html).join('\n')}

@@ -4,7 +4,7 @@ import { rotateEpoch } from '../sync/rotateEpoch.js';
 export function registerMaintenanceCommands(program, { pool }) {
   program
     .command('rotate-epoch')
-    .description('make every device sync afresh; run it after restoring a backup')
+    .description('Make every device sync afresh. Run it after restoring a backup.')
     .action(async () => {
       await rotateEpoch(pool);
       console.log('Rotated the epoch. Every device will replace its cache at its next sync.');

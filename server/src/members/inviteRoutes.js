@@ -8,8 +8,8 @@ import { getAppLinkUrl, renderCodeMessage } from '../mail/accountMessages.js';
 import { pickSettings } from '../settings/pickSettings.js';
 import { COLLECTIONS } from '../sync/collections.js';
 import { readRecord } from '../sync/readRecords.js';
-import { acceptInvite, assertNotMember, createInvite, INVITE_LIFETIME_DAYS } from './invites.js';
-import { getMember, removeMembers } from './members.js';
+import { acceptInvite, createInvite, INVITE_LIFETIME_DAYS } from './invites.js';
+import { findActiveMember, getMember, removeMembers } from './members.js';
 
 async function mailInvite({ pool, mailer, config }, { account, email, code, language }) {
   const message = renderCodeMessage({
@@ -36,7 +36,9 @@ export function createInviteRouter(context) {
     const email = body.email ? normalizeEmail(body.email) : null;
     const code = generateCode();
     if (email) {
-      await assertNotMember(pool, account.org_id, email);
+      if (await findActiveMember(pool, account.org_id, email)) {
+        throw new HttpError('already_member', { field: 'email' });
+      }
       // Mailed before it is stored, so that a failed delivery leaves no invite and replaces none.
       await mailInvite(context, { account, email, code, language: body.language });
     }

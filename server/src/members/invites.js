@@ -9,15 +9,6 @@ import { removeMembers } from './members.js';
 
 export const INVITE_LIFETIME_DAYS = 14;
 
-/** Throws `already_member` if `email` belongs to an active member of `orgId`. */
-export async function assertNotMember(database, orgId, email) {
-  const { rowCount } = await database.query(
-    "SELECT FROM members JOIN users ON users.id = user_id WHERE org_id = $1 AND status = 'active' AND email = $2",
-    [orgId, email],
-  );
-  if (rowCount > 0) throw new HttpError('already_member', { field: 'email' });
-}
-
 /** Stores an invite and returns `{ id, code }`. One with an `email` replaces earlier invites to that address. */
 export async function createInvite(
   client,

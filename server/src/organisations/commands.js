@@ -1,6 +1,7 @@
 import { CommandError } from '../admin/CommandError.js';
 import { getContractAccess, getUtcDate, TIERS } from '../contracts/access.js';
 import { INVITE_LIFETIME_DAYS } from '../members/invites.js';
+import { ROLES } from '../members/members.js';
 import { createChoiceOption, parseDate, parseEmail, parseId, parseName } from './options.js';
 import { createOrganisation, inviteMember, listOrganisations, setContract } from './organisations.js';
 
@@ -21,13 +22,16 @@ function printInvite(email, code) {
 export function registerOrganisationCommands(program, { pool }) {
   program
     .command('create-organisation')
-    .description("create an organisation with an active contract, and print its first manager's invite code")
+    .description("Create an organisation with an active contract, and print its first manager's invite code.")
     .requiredOption('--name <name>', 'shown in the app and in invites', parseName)
     .addOption(createChoiceOption('--tier <tier>', TIERS).makeOptionMandatory())
     .requiredOption('--contract-ends <date>', 'the last day of the contract', parseDate)
     .requiredOption('--manager-email <email>', 'the address that the invite is bound to', parseEmail)
     .option('--billing-customer-id <id>', "the customer's id in the billing system")
     .action(async (options) => {
+      if (options.contractEnds < getUtcDate()) {
+        throw new CommandError(`--contract-ends ${options.contractEnds} is in the past.`);
+      }
       const { id, code } = await createOrganisation(pool, options);
       console.log(`Organisation id: ${id}`);
       printInvite(options.managerEmail, code);
@@ -35,7 +39,7 @@ export function registerOrganisationCommands(program, { pool }) {
 
   program
     .command('set-contract')
-    .description("change an organisation's contract")
+    .description("Change an organisation's contract.")
     .argument('<organisation_id>', 'from list-organisations', parseId)
     .addOption(createChoiceOption('--tier <tier>', TIERS))
     .addOption(createChoiceOption('--status <status>', CONTRACT_STATUSES))
@@ -49,14 +53,14 @@ export function registerOrganisationCommands(program, { pool }) {
 
   program
     .command('invite-member')
-    .description('print an invite code for an organisation on any tier')
+    .description('Print an invite code for an organisation on any tier.')
     .argument('<organisation_id>', 'from list-organisations', parseId)
     .requiredOption('--email <email>', 'the address that the invite is bound to', parseEmail)
-    .addOption(createChoiceOption('--role <role>', ['manager', 'driver']).default('driver'))
+    .addOption(createChoiceOption('--role <role>', ROLES).default('driver'))
     .action(async (id, options) => printInvite(options.email, await inviteMember(pool, id, options)));
 
   program
     .command('list-organisations')
-    .description('list the organisations with their ids and contracts')
+    .description('List the organisations with their ids and contracts.')
     .action(async () => (await listOrganisations(pool)).forEach(printOrganisation));
 }

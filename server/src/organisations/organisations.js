@@ -2,6 +2,7 @@ import { CommandError } from '../admin/CommandError.js';
 import { insertRow } from '../database/insertRow.js';
 import { withSyncTransaction } from '../database/transactions.js';
 import { createInvite } from '../members/invites.js';
+import { findActiveMember } from '../members/members.js';
 
 function getOnlyRow({ rows }, id) {
   if (rows.length === 0) throw new CommandError(`There is no organisation with the id ${id}.`);
@@ -41,6 +42,9 @@ export async function setContract(pool, id, { tier, status, contractEnds }, toda
 export function inviteMember(pool, id, { email, role }) {
   return withSyncTransaction(pool, async (client) => {
     getOnlyRow(await client.query('SELECT FROM organisations WHERE id = $1', [id]), id);
+    if (await findActiveMember(client, id, email)) {
+      throw new CommandError(`${email} is already a member. To change the role, use set-role.`);
+    }
     return (await createInvite(client, { orgId: id, role, email })).code;
   });
 }

@@ -19,8 +19,9 @@ beforeEach(() =>
   ),
 );
 
-const loadCatalogue = async (testContext, catalogue) =>
-  loadContent({ pool: database.pool, directory: await writeCatalogue(testContext, catalogue) });
+const loadCatalogue = async (testContext, catalogue, options) =>
+  loadContent({ pool: database.pool, directory: await writeCatalogue(testContext, catalogue), ...options });
+const removeBonn = (testContext) => loadCatalogue(testContext, {}, { canRemoveZones: true });
 const readRows = async (table) => (await database.pool.query(`SELECT * FROM ${table} ORDER BY id`)).rows;
 const readContentTables = () => Promise.all(CONTENT_TABLES.map(readRows));
 
@@ -57,10 +58,17 @@ test('an edited rule keeps its id and leaves its zone untouched', async (testCon
   assert.deepEqual(zones, zonesBefore);
 });
 
+test('a catalogue that lacks a stored zone is refused, and changes nothing', async (testContext) => {
+  await loadCatalogue(testContext, TWO_ZONES);
+  const expectedTables = await readContentTables();
+  await assert.rejects(loadCatalogue(testContext), { message: /lacks 1 .*: de-bonn\. .*--remove-zones/ });
+  assert.deepEqual(await readContentTables(), expectedTables);
+});
+
 test('a removed zone is tombstoned with its rules and notices', async (testContext) => {
   await loadCatalogue(testContext, TWO_ZONES);
   await createNotice(database.pool, { zone_id: getZoneId('de-bonn') });
-  const { removedZoneSlugs } = await loadCatalogue(testContext);
+  const { removedZoneSlugs } = await removeBonn(testContext);
   assert.deepEqual(removedZoneSlugs, ['de-bonn']);
   assert.deepEqual(await readBonnTombstones(), [true, true, true]);
 });
@@ -68,7 +76,7 @@ test('a removed zone is tombstoned with its rules and notices', async (testConte
 test('a zone that is added again comes back with its rules and notices', async (testContext) => {
   await loadCatalogue(testContext, TWO_ZONES);
   await createNotice(database.pool, { zone_id: getZoneId('de-bonn') });
-  await loadCatalogue(testContext);
+  await removeBonn(testContext);
   await loadCatalogue(testContext, TWO_ZONES);
   assert.deepEqual(await readBonnTombstones(), [false, false, false]);
 });

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { getUtcDate } from '../../src/contracts/access.js';
-import { assertMigrated } from '../../src/database/migrate.js';
+import { describeDatabaseProblem } from '../../src/database/errors.js';
+import { assertMigrated, migrateDatabase } from '../../src/database/migrate.js';
+import { createPool } from '../../src/database/pool.js';
 import { withTransaction } from '../../src/database/transactions.js';
-import { cleanUpDatabase } from '../../src/maintenance/cleanup.js';
+import { cleanUpDatabase, startCleanupJob } from '../../src/maintenance/cleanup.js';
 import { createCredential, createNotice, createZone } from '../support/builders.js';
 import { deleteRecord, getSyncPage, getTime } from '../support/requests.js';
 import { runAdmin } from '../support/runAdmin.js';
@@ -71,6 +73,19 @@ test('once old tombstones are purged, only a device that missed them gets a full
   assert.equal((await getSyncPage(api, recentPage)).is_full, false);
 });
 
+test('the cleanup job runs again an hour after a failure', async (t) => {
+  await server.signIn();
+  await pool.query("UPDATE sessions SET expires_at = 'epoch'");
+  t.mock.timers.enable({ apis: ['setInterval'] });
+  t.mock.method(pool, 'query', () => Promise.reject(new Error('Connection terminated')), { times: 1 });
+
+  const job = startCleanupJob(server);
+  t.mock.timers.tick(60 * 60_000);
+  await job.stop();
+
+  assert.equal(await countRows('sessions'), 0);
+});
+
 test('after a restore, rotate-epoch makes a device drop what the backup lacks', async () => {
   const { api, orgId } = await server.signIn({ vehicles: [{}] });
   const pageBefore = await getSyncPage(api);
@@ -89,4 +104,21 @@ test('a pending migration is named, with the command that applies it', async () 
     await assertMigrated(client);
   });
   await assert.rejects(check, { message: /0004_fleet .* npm run migrate/ });
+});
+
+test('a database that is not UTF-8 is refused before it is migrated', async () => {
+  const client = { query: async () => ({ rows: [{ server_encoding: 'LATIN1' }] }), release() {} };
+  await assert.rejects(migrateDatabase({ connect: () => client }), { message: /encoding is LATIN1/ });
+});
+
+test('an unescaped character in the database password is named as the cause', async () => {
+  const error = await migrateDatabase(createPool('postgres://user:a#b/c@localhost/name')).catch(
+    (cause) => cause,
+  );
+  assert.match(describeDatabaseProblem(error), /Percent-encode/);
+});
+
+test('a role that may not create tables is told to own the database', () => {
+  const error = new Error('Unable to ensure migrations table: error: permission denied for schema public');
+  assert.match(describeDatabaseProblem(error), /schema public\. .* must own the database/);
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { Command } from 'commander';
+import { registerMemberCommands } from '../../src/members/commands.js';
 import { registerOrganisationCommands } from '../../src/organisations/commands.js';
 import { runAdmin } from '../support/runAdmin.js';
 import { startTestServer } from '../support/testServer.js';
@@ -16,6 +17,7 @@ async function runCommandLine(t, commandLine) {
   const log = t.mock.method(console, 'log', () => {});
   const program = new Command().exitOverride().configureOutput({ writeErr() {} });
   registerOrganisationCommands(program, server);
+  registerMemberCommands(program, server);
   await program.parseAsync(commandLine.split(' '), { from: 'user' });
   return log.mock.calls.flatMap((call) => call.arguments[0].split('\n'));
 }
@@ -33,6 +35,47 @@ test('create-organisation prints the id and, on the last line, an invite that ma
   const { org_id, role, tier, access, contract_ends } = await getContract(session);
   assert.deepEqual([role, tier, access, contract_ends], ['manager', 'pro', 'full', '2099-12-31']);
   assert.ok(stdout.includes(org_id));
+});
+
+test('create-organisation refuses a contract that has already ended', async (t) => {
+  const options = '--name Haulage --tier pro --contract-ends 2020-12-31 --manager-email office@example.com';
+  await assert.rejects(runCommandLine(t, `create-organisation ${options}`), { message: /in the past/ });
+});
+
+test('--help works without a database', async () => {
+  const { exitCode, stdout } = await runAdmin('', ['--help']);
+  assert.deepEqual([exitCode, stdout.includes('create-organisation')], [0, true]);
+});
+
+test('invite-member refers to set-role for an existing member', async (t) => {
+  const { orgId, email } = await server.signIn({ role: 'driver' });
+  await assert.rejects(runCommandLine(t, `invite-member ${orgId} --email ${email}`), { message: /set-role/ });
+});
+
+test('set-role promotes a driver of an organisation that has no manager', async (t) => {
+  const driver = await server.signIn({ role: 'driver' });
+  await runCommandLine(t, `set-role ${driver.orgId} --email ${driver.email} --role manager`);
+  assert.equal((await getContract(driver)).role, 'manager');
+});
+
+test('remove-member locks out a driver of a Pro organisation', async (t) => {
+  const driver = await server.signIn({ tier: 'pro', role: 'driver' });
+  await runCommandLine(t, `remove-member ${driver.orgId} --email ${driver.email}`);
+  assert.equal((await getContract(driver)).access, 'locked');
+});
+
+test('remove-member keeps the last manager', async (t) => {
+  const { orgId, email } = await server.signIn();
+  await assert.rejects(runCommandLine(t, `remove-member ${orgId} --email ${email}`), {
+    code: 'last_manager',
+  });
+});
+
+test("remove-member does not find another organisation's member", async (t) => {
+  const [{ orgId }, { email }] = [await server.signIn(), await server.signIn({ role: 'driver' })];
+  await assert.rejects(runCommandLine(t, `remove-member ${orgId} --email ${email}`), {
+    message: /not a member/,
+  });
 });
 
 test('invite-member adds a driver to a Pro organisation', async (t) => {
