@@ -1,5 +1,5 @@
 import { CONNECTORS, createCompactKey, createLocalityKey } from './searchKeys.js';
-import { isGenericWord, isSiteWord } from './siteVocabulary.js';
+import { areGenericWords, isSiteWord } from './siteVocabulary.js';
 import { getWords } from './tokenize.js';
 import { FILLER_WORDS, NAME_MODIFIERS } from './vocabulary.js';
 
@@ -62,7 +62,7 @@ function createSpan(field, start, end) {
   const startsField = areFillers(field.tokens.slice(0, start));
   const endsField = areFillers(field.tokens.slice(end));
   const otherWords = field.tokens.filter((token) => !tokens.includes(token)).map(getWord);
-  const isGeneric = words.every(isGenericWord);
+  const isGeneric = areGenericWords(words);
   const isInSiteName = !isGeneric && otherWords.some(isSiteWord);
   const keys = [...new Set([createLocalityKey(words), createCompactKey(words)])];
   return {
@@ -74,7 +74,7 @@ function createSpan(field, start, end) {
     isAtEdge: startsField || endsField,
     isGeneric,
     isInSiteName,
-    isSiteTown: isInSiteName && otherWords.every(isGenericWord),
+    isSiteTown: isInSiteName && areGenericWords(otherWords),
   };
 }
 
@@ -109,11 +109,10 @@ function listFieldSpans(field) {
  * @returns {NameSpan[]}
  */
 export function listNameSpans({ fields }) {
-  const isName = (token) =>
-    token.text.length > 2 && !FILLER_WORDS.has(getWord(token)) && !isGenericWord(getWord(token));
-  const namedFields = fields.filter(({ tokens, before }) =>
-    tokens.some((token) => isName(token) || (before?.postcode && token.text.length > 2)),
-  );
+  const hasName = ({ tokens, before }) =>
+    tokens.some((token) => token.text.length > 2 && !FILLER_WORDS.has(getWord(token))) &&
+    (before?.postcode || !areGenericWords(getWords(tokens)));
+  const namedFields = fields.filter(hasName);
   const finalField =
     namedFields.findLast(({ isStreet, before }) => !isStreet || before?.postcode) ??
     namedFields.at(-1) ??

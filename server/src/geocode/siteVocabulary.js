@@ -16,7 +16,7 @@ const SITE_ENDINGS = splitWords('gelände zentrum messe expo park terminal hafen
 
 /** Words that say which kind or which part of a site is meant. */
 const QUALIFIERS = createWordSet(`
-  north south east west nord süd ost est ouest norte sur este oeste ovest noord zuid oost
+  north south east west nord süd ost est ouest norte sur oeste ovest noord zuid oost
   central centrale centre center centro centrum city international internacional internazionale
   grand autonome maritime container air park estate porta van`);
 
@@ -33,8 +33,11 @@ const QUAY_WORDS = createWordSet('quay kaai havennummer');
 export const isSiteWord = (word) =>
   SITE_WORDS.has(word) || SITE_ENDINGS.some((ending) => word.endsWith(ending));
 
-/** Whether a folded word can be part of any site's name, and so says nothing about its town. */
-export const isGenericWord = (word) => SITE_WORDS.has(word) || QUALIFIERS.has(word) || CONNECTORS.has(word);
+const isGenericWord = (word) => SITE_WORDS.has(word) || QUALIFIERS.has(word);
+
+/** Whether folded words could name a site in any town. A connector alone can be a town's name: Aue, Delle. */
+export const areGenericWords = (words) =>
+  words.some(isGenericWord) && words.every((word) => isGenericWord(word) || CONNECTORS.has(word));
 
 /** Whether two consecutive tokens name a part of a site: "Halle 9", "Bâtiment D4", "Kaai 1700". */
 export function isUnitName({ words: [word] }, labelToken) {

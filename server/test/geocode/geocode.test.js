@@ -73,6 +73,7 @@ describe('the first result', () => {
       'Messe Essen Halle 3': 'Essen, Nordrhein-Westfalen',
       'Fiera di Roma, Porta Est': 'Roma, Lazio',
     },
+    'may be spelled like a preposition': { 'Kirchweg 5, Aue': 'Aue, Sachsen' },
     'is the town in front of its province': {
       'Vigo, Pontevedra': 'Vigo, Galicia',
       'Via Selice 5, Imola (Bologna)': 'Imola, Emilia-Romagna',
