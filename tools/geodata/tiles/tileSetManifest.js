@@ -1,12 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { MAX_EUROPE_ZOOM } from './tileCoverage.js';
 
-const getCopyRank = (directoryName) =>
-  directoryName === 'backdrop' ? MAX_EUROPE_ZOOM - 0.5 : Number(directoryName);
-
-/** `version` is the hash by which Android detects a new tile set. It copies `directories` in their order. */
+/** `version` is the hash by which Android detects a new tile set. */
 export const createTileSetManifest = async (tileDirectory) => {
   const tilePaths = (await readdir(tileDirectory, { recursive: true })).filter((name) =>
     name.endsWith('.png'),
@@ -18,8 +14,5 @@ export const createTileSetManifest = async (tileDirectory) => {
     hash.update(tilePath).update(tile);
     byteCount += tile.length;
   }
-  const directories = (await readdir(tileDirectory)).sort(
-    (first, second) => getCopyRank(first) - getCopyRank(second),
-  );
-  return { version: hash.digest('hex').slice(0, 12), tileCount: tilePaths.length, byteCount, directories };
+  return { version: hash.digest('hex').slice(0, 12), tileCount: tilePaths.length, byteCount };
 };
