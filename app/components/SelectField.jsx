@@ -74,12 +74,12 @@ const styles = StyleSheet.create({
 });
 
 // The picker's own input is invisible and covers the box, so that the box looks the same on every platform.
-// TalkBack skips a view whose opacity is 0.
-const invisibleInput = { height: '100%', opacity: 0.01 };
+const invisibleInput = { height: '100%', opacity: 0 };
 const pickerStyles = StyleSheet.create({
   viewContainer: { position: 'absolute', inset: 0 },
   inputIOS: invisibleInput,
-  inputAndroid: invisibleInput,
+  // TalkBack skips a view whose opacity is 0.
+  inputAndroid: { ...invisibleInput, opacity: 0.01 },
   inputWeb: invisibleInput,
   // The library's arrows to the previous and next field have no function here.
   chevronContainer: { display: 'none' },

@@ -6,13 +6,13 @@ import ListRow from '../../components/ListRow.jsx';
 import { contractStyles } from '../../constants/contractStyles.js';
 import { getContractState } from '../../domain/contractState.js';
 import { useAccess } from '../../hooks/useAccess.js';
-import { useHasLargeText } from '../../hooks/useHasLargeText.js';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen.js';
 
 const ContractRow = ({ contract }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const state = getContractState(contract, useAccess().level);
-  const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompactScreen();
   const title = t('common.screen.Contract');
   const summary = `${t(`common.tier.${contract.tier}`)} · ${t(`contract.state.${state}`)}`;
   return (
@@ -20,8 +20,8 @@ const ContractRow = ({ contract }) => {
       icon="document-text-outline"
       title={title}
       label={`${title}, ${summary}`}
-      subtitle={hasLargeText && summary}
-      accessory={!hasLargeText && <Badge {...contractStyles[state]} text={summary} style={styles.badge} />}
+      subtitle={isCompact && summary}
+      accessory={!isCompact && <Badge {...contractStyles[state]} text={summary} style={styles.badge} />}
       onPress={() => navigation.navigate('Contract')}
     />
   );
