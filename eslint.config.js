@@ -72,6 +72,8 @@ module.exports = defineConfig([
   {
     files: ['{server,tools,bench,e2e,plugins,test,.ci}/**', 'dev/**/*.mjs', 'dev/seed/**', '**/*.config.js'],
     languageOptions: { globals: globals.node },
+    // These rules concern variables that Metro inlines, and Metro bundles none of these files.
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
     // Node resolves these imports itself, and the packages of tools/geodata are installed only on demand.
@@ -79,8 +81,6 @@ module.exports = defineConfig([
     rules: {
       'import/no-unresolved': 'off',
       'import/named': 'off',
-      'expo/no-dynamic-env-var': 'off',
-      'expo/no-env-var-destructuring': 'off',
     },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
