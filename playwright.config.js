@@ -7,6 +7,9 @@ const findChromium = () =>
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);
 
+// The seed's "tomorrow" must be the browser's, whatever the machine's time zone.
+process.env.TZ = 'UTC';
+
 const executablePath = findChromium();
 if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
 

@@ -23,7 +23,8 @@ export const test = baseTest.extend({
   ],
 
   app: async ({ page, server, hasSampleData }, use) => {
-    await server.pool.query('TRUNCATE notices CASCADE');
+    // TRUNCATE would wait for the alert mailer's transaction, and block the writes that it waits for.
+    await server.pool.query('DELETE FROM notices');
     if (hasSampleData) await seedDatabase(server.pool);
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.message));
