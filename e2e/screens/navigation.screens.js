@@ -25,3 +25,13 @@ test('incomplete cache', async ({ app, page, server }) => {
   await app.goOffline();
   await captureScreen(page, 'cache-offline');
 });
+
+test('rendering error', async ({ app, page, server }) => {
+  await app.openSignedIn(await createAccount({ pool: server.pool }));
+  await page.evaluate(() => {
+    const { dataStore } = globalThis.preview.runtime;
+    dataStore.setState({ refusedEdits: null });
+  });
+  await page.getByRole('button', { name: 'Restart the app' }).waitFor();
+  await captureScreen(page, 'crash');
+});
