@@ -5,7 +5,7 @@ const APP_ID = process.env.APP_ID ?? 'com.zoneahead.app';
 const ACCENT_COLOR = '#1D4ED8';
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
-const getLocationPurpose = (language) => require(`./app/locales/${language}.json`).common?.locationPurpose;
+const getLocationPurpose = (language) => require(`./app/locales/${language}.json`).common.locationPurpose;
 
 module.exports = {
   name: 'ZoneAhead',

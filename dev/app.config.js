@@ -5,5 +5,4 @@ module.exports = {
   version,
   slug: 'zoneahead-preview',
   platforms: ['web'],
-  web: { favicon: '../assets/icon.png' },
 };
