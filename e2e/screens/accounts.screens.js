@@ -67,8 +67,7 @@ test('links opened while signed in', async ({ app, page }) => {
 
 test('invite', async ({ app, page }) => {
   await app.open('/invite');
-  await pressButton(page, 'Join fleet');
-  await captureScreen(page, 'invite-invalid');
+  await captureScreen(page, 'invite-invalid', { triggerName: 'Join fleet' });
 });
 
 for (const login of ['expired', 'none']) {
@@ -107,8 +106,7 @@ test('settings', async ({ app, page }) => {
   await pressButton(page, 'Units, t, km');
   await captureScreen(page, 'settings-units');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Delete account');
-  await captureScreen(page, 'settings-delete-account');
+  await captureScreen(page, 'settings-delete-account', { triggerName: 'Delete account' });
 });
 
 test('settings on Basic, About and Coverage', async ({ app, page }) => {

@@ -37,8 +37,10 @@ test('check form', async ({ app, page }) => {
   await captureScreen(page, 'check-suggestions', scrollTo(getStopField(page, 1)));
   await app.goOffline();
   await getStopField(page, 3).fill('Milan');
-  await submitCheck(page);
-  await captureScreen(page, 'check-offline', scrollTo(getStopField(page, 1)));
+  await captureScreen(page, 'check-offline', {
+    ...scrollTo(getStopField(page, 1)),
+    triggerName: 'Check 3 stops',
+  });
   await page.getByRole('button', { name: 'Options for stop 2' }).click();
   await captureScreen(page, 'check-stop-menu');
   await page.getByRole('button', { name: 'Move on the map' }).click();

@@ -57,7 +57,7 @@ test('map offline', async ({ app, page }) => {
 });
 
 test('map without notices on Basic', async ({ app, page, server }) => {
-  await server.pool.query('TRUNCATE notices CASCADE');
+  await server.pool.query('DELETE FROM notices');
   await app.openSignedIn(await createAccount({ pool: server.pool, tier: 'basic' }));
   await captureScreen(page, 'map-basic');
 });

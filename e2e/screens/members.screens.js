@@ -58,6 +58,5 @@ test('not saved', async ({ app, page, server: { pool } }) => {
   await app.sync();
   await captureScreen(page, 'not-saved');
   await pressButton(page, 'Back');
-  await pressButton(page, 'Sign out');
-  await captureScreen(page, 'settings-sign-out-unsent');
+  await captureScreen(page, 'settings-sign-out-unsent', { triggerName: 'Sign out' });
 });

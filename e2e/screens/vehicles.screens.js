@@ -50,8 +50,7 @@ test('form', async ({ app, page, server }) => {
   await captureScreen(page, 'vehicle-new');
   await page.getByRole('textbox', { name: 'Plate' }).fill('tr 4471');
   await page.getByRole('combobox', { name: 'Fuel', exact: true }).selectOption('hybrid');
-  await pressButton(page, 'Save vehicle');
-  await captureScreen(page, 'vehicle-errors');
+  await captureScreen(page, 'vehicle-errors', { triggerName: 'Save vehicle' });
 });
 
 test('detail, credential and deletion', async ({ app, page, server }) => {
@@ -76,8 +75,7 @@ test('detail, credential and deletion', async ({ app, page, server }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Edit vehicle');
   await captureScreen(page, 'vehicle-edit');
-  await pressButton(page, 'Delete vehicle');
-  await captureScreen(page, 'vehicle-delete');
+  await captureScreen(page, 'vehicle-delete', { triggerName: 'Delete vehicle' });
 });
 
 test('field that a verdict asks for', async ({ app, page, server }) => {

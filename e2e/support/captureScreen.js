@@ -36,15 +36,19 @@ async function writeContactSheet(page, name, images) {
 /**
  * Writes `screenshots/<name>.png`: the page on both phones in each of SCREEN_LANGUAGES, side by side.
  * Each picture is also kept at full size in `screenshots/single/`. `prepare` runs in English after
- * each resize, for example to scroll. Leaves the page in English on the larger phone.
+ * each resize, for example to scroll. `triggerName` names a button to press after each change of language,
+ * for a dialog or field errors, which are worded at the press. Leaves the page in English on the larger phone.
  */
-export async function captureScreen(page, name, { prepare } = {}) {
+export async function captureScreen(page, name, { prepare, triggerName } = {}) {
+  const trigger =
+    triggerName && (await page.getByRole('button', { name: triggerName, exact: true }).elementHandle());
   const images = [];
   for (const phone of PHONES) {
     await emulatePhone(page, phone);
     await prepare?.();
     for (const language of LANGUAGES) {
       await changeLanguage(page, language);
+      await trigger?.dispatchEvent('click');
       await page.waitForTimeout(SETTLE_DELAY_MS);
       const { width } = phone.viewport;
       images.push({
