@@ -12,6 +12,11 @@ const MAX_CELL_LENGTH = 100;
 const MAX_CAR_WEIGHT_T = 7.5;
 // What people and database exports put in a cell that has no value.
 const NO_VALUE_PATTERN = /^([-–—?/]*|#?n\/a|null|none|k\. ?a\.)$/i;
+// A column titled "Registration" can hold dates, which would normalise to valid plates.
+const NUMERIC_DATE_PATTERN = /^(\d{1,2}\.\d{1,2}\.\d{4}|\d{4}-\d{2}-\d{2})$/;
+
+const parsePlateCell = (text) =>
+  NUMERIC_DATE_PATTERN.test(text) ? { error: 'plate_invalid' } : parsePlate(text);
 
 /** Wraps a cell parser with a cache, because a column repeats few values. */
 const createCellReader = (parseCell) => {
@@ -30,7 +35,7 @@ const createCellParsers = ({ titles, columns, dateOrder, today }) => {
   const language = detectLanguage(titles);
   const weightUnit = getTitleUnit(titles[columns.gross_weight_t] ?? '');
   return {
-    plate: parsePlate,
+    plate: parsePlateCell,
     class: (text) => parseClass(text, language),
     euro_standard: parseEuroStandard,
     fuel: (text) => parseFuel(text, language),
