@@ -6,13 +6,15 @@ import ResultFootNotes from '../../components/verdict/ResultFootNotes.jsx';
 import FootNote from '../../components/FootNote.jsx';
 import ListRow from '../../components/ListRow.jsx';
 import RowGroup from '../../components/RowGroup.jsx';
-import { useIsTomorrowKnown } from '../../hooks/useIsTomorrowKnown.js';
+import { useAreNoticesKnown } from '../../hooks/useAreNoticesKnown.js';
+import { useDays } from '../../hooks/useDays.js';
 import { useRecords } from '../../hooks/useRecords.js';
 
 const AlertsFooter = ({ hasAlertsTomorrow = false }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isTomorrowKnown = useIsTomorrowKnown();
+  const { tomorrow } = useDays();
+  const isTomorrowKnown = useAreNoticesKnown(tomorrow);
   const count = useRecords('watched_zones').length;
   return (
     <Column>

@@ -6,7 +6,8 @@ import ListRow from '../../components/ListRow.jsx';
 import RowGroup from '../../components/RowGroup.jsx';
 import { useDataStore } from '../../hooks/useDataStore.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useIsTomorrowKnown } from '../../hooks/useIsTomorrowKnown.js';
+import { useAreNoticesKnown } from '../../hooks/useAreNoticesKnown.js';
+import { useDays } from '../../hooks/useDays.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useRelevantZones } from '../../hooks/useRelevantZones.js';
 
@@ -14,7 +15,8 @@ import { useRelevantZones } from '../../hooks/useRelevantZones.js';
 const NoRestrictions = ({ isFullScreen = false }) => {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
-  const isTomorrowKnown = useIsTomorrowKnown();
+  const { tomorrow } = useDays();
+  const isTomorrowKnown = useAreNoticesKnown(tomorrow);
   const hasWatchedZones = useRecords('watched_zones').length > 0;
   const hasRelevantZones = useRelevantZones().size > 0;
   const time = formatDateTime(useDataStore((state) => state.lastSyncedAt));

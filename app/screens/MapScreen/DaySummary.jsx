@@ -10,8 +10,7 @@ import Touchable from '../../components/Touchable.jsx';
 import { zoneStatusStyles } from '../../constants/statusStyles.js';
 import { COMPACT_FONT_SCALE, spacing } from '../../constants/theme.js';
 import { getDaySummary } from '../../domain/map/zoneLists.js';
-import { getNoticesKnownThrough } from '../../domain/verdictLookup.js';
-import { useDataStore } from '../../hooks/useDataStore.js';
+import { useAreNoticesKnown } from '../../hooks/useAreNoticesKnown.js';
 import { useDays } from '../../hooks/useDays.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen.js';
@@ -36,7 +35,7 @@ const DaySummary = ({ date, onSelectZone }) => {
   const isCompact = useIsCompactScreen();
   const zones = useRecords('zones');
   const notices = useRecords('notices');
-  const areNoticesKnown = useDataStore((state) => date <= getNoticesKnownThrough(state.lastSyncedAt));
+  const areNoticesKnown = useAreNoticesKnown(date);
   const [isListOpen, setIsListOpen] = useState(false);
 
   const summary = useMemo(() => getDaySummary({ zones, notices, date }), [zones, notices, date]);

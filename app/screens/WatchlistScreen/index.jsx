@@ -13,9 +13,9 @@ import SectionLabel from '../../components/SectionLabel.jsx';
 import StatusBanners from '../../components/StatusBanners.jsx';
 import { getSyncedListProps } from '../../components/syncedListProps.jsx';
 import { spacing } from '../../constants/theme.js';
+import { useAreNoticesKnown } from '../../hooks/useAreNoticesKnown.js';
 import { useDays } from '../../hooks/useDays.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useIsTomorrowKnown } from '../../hooks/useIsTomorrowKnown.js';
 import { useRelevantZones } from '../../hooks/useRelevantZones.js';
 import WatchlistRow from './WatchlistRow.jsx';
 
@@ -32,7 +32,7 @@ const WatchlistScreen = () => {
   const { t } = useTranslation();
   const { compareTexts, formatDay } = useFormat();
   const { tomorrow } = useDays();
-  const isTomorrowKnown = useIsTomorrowKnown();
+  const isTomorrowKnown = useAreNoticesKnown(tomorrow);
   const relevantZones = useRelevantZones();
   const entries = useMemo(
     () =>

@@ -7,9 +7,8 @@ import Row from '../../components/Row.jsx';
 import RowGroup from '../../components/RowGroup.jsx';
 import ZoneStatusBadge from '../../components/ZoneStatusBadge.jsx';
 import { palette, spacing } from '../../constants/theme.js';
-import { getNoticesKnownThrough } from '../../domain/verdictLookup.js';
 import { doesNoticeCoverDate, getZoneStatus } from '../../domain/zoneStatus.js';
-import { useDataStore } from '../../hooks/useDataStore.js';
+import { useAreNoticesKnown } from '../../hooks/useAreNoticesKnown.js';
 import { useDays } from '../../hooks/useDays.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { describeVehicleScope } from '../../locales/ruleText.js';
@@ -44,9 +43,9 @@ const NoticeText = ({ notice }) => {
 const NoticeDay = ({ title, date, zone, notices }) => {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
-  const knownThrough = useDataStore((state) => getNoticesKnownThrough(state.lastSyncedAt));
+  const areNoticesKnown = useAreNoticesKnown(date);
   const status = getZoneStatus(notices, date);
-  const isUndecided = status === 'normal' && zone.has_daily_notices && date > knownThrough;
+  const isUndecided = status === 'normal' && zone.has_daily_notices && !areNoticesKnown;
   return (
     <Column gap={spacing.sm} style={styles.day}>
       <Row isSpread canWrap gap={spacing.sm}>
