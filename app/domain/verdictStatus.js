@@ -10,6 +10,9 @@ export const VERDICT_STATUSES = [
 
 const RANK_BY_STATUS = Object.fromEntries(VERDICT_STATUSES.map((status, rank) => [status, rank]));
 
+/** Returns 0 for the worst status, and a higher number for each better one. */
+export const getStatusRank = (status) => RANK_BY_STATUS[status];
+
 /** Comparator that sorts verdicts worst first. At equal status, more warnings are worse. */
 export const compareVerdicts = (first, second) =>
   RANK_BY_STATUS[first.status] - RANK_BY_STATUS[second.status] ||

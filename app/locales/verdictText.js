@@ -1,5 +1,5 @@
 import { getReasonStatus } from '../domain/verdict.js';
-import { VERDICT_STATUSES } from '../domain/verdictStatus.js';
+import { getStatusRank } from '../domain/verdictStatus.js';
 
 const FAILING_STATUSES = ['blocked', 'not_allowed'];
 
@@ -85,7 +85,7 @@ const describersByCode = {
   }),
 };
 
-const getReasonRank = (reason) => VERDICT_STATUSES.indexOf(getReasonStatus(reason));
+const getReasonRank = (reason) => getStatusRank(getReasonStatus(reason));
 
 /**
  * Words a verdict's reasons, worst first, and then its warnings. Findings that read the same appear once.

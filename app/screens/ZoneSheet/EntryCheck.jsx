@@ -4,13 +4,13 @@ import Banner from '../../components/Banner.jsx';
 import DaySwitch from '../../components/DaySwitch.jsx';
 import VehiclePicker from '../../components/VehiclePicker.jsx';
 import VerdictCard from '../../components/verdict/VerdictCard.jsx';
-import { VERDICT_STATUSES } from '../../domain/verdictStatus.js';
+import { getStatusRank } from '../../domain/verdictStatus.js';
 import { useAccess } from '../../hooks/useAccess.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useVerdictLookup } from '../../hooks/useVerdictLookup.js';
 
 const isStricter = (verdict, otherVerdict) =>
-  VERDICT_STATUSES.indexOf(verdict.status) < VERDICT_STATUSES.indexOf(otherVerdict.status);
+  getStatusRank(verdict.status) < getStatusRank(otherVerdict.status);
 
 const ZoneVerdict = ({ zone, vehicle, date, overlaps }) => {
   const { t } = useTranslation();
