@@ -1,4 +1,5 @@
 import { createAccount, createCredential, createNotice } from '../dev/seed/index.mjs';
+import { getHeading } from './support/accountSteps.js';
 import { expect, test } from './support/fixtures.js';
 
 /** Opens a zone for a new Pro account and chooses its only vehicle, an 18 t diesel truck. */
@@ -21,8 +22,6 @@ async function checkTruck({ app, page, server }, { zone, euroStandard = 6, hasCr
   await page.getByRole('button', { name: 'Vehicle: Choose a vehicle' }).click();
   await page.getByRole('radio', { name: /^TR-4471/ }).click();
 }
-
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 test("tomorrow's ban for all classes blocks a truck and shows its summary", async ({ app, page, server }) => {
   await createNotice({ pool: server.pool, zone: 'fr-paris', summary: 'No traffic inside the A86.' });
